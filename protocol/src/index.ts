@@ -1,0 +1,25 @@
+export { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+
+export * from './connection/ByteStream';
+export * from './connection/IdleConnections';
+export * from './connection/RateLimiter';
+export * from './connection/records';
+export * from './connection/RecordSocket';
+export * from './connection/SecureConnection';
+export * from './discovery';
+export * from './endReasons';
+export { type Refusal, refuseConnection, START_RECORD } from './handshake/exchange';
+export * from './handshake/initiator';
+export * from './handshake/keys';
+export * from './handshake/pairingCode';
+export * from './handshake/responder';
+export * from './lenientArray';
+export * from './media';
+export * from './messages';
+export * from './names';
+export * from './PeerDirectory';
+export * from './storedDocument';
+export * from './subnet';
+export * from './timeouts';
+export * from './version';
+export * from './video';
