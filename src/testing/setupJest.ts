@@ -1,0 +1,2 @@
+// Mocks Reanimated, gesture-handler and linking, and adds the route matchers.
+import 'expo-router/testing-library';
