@@ -1,0 +1,4 @@
+import { registerApp } from '@/providers/registerApp';
+import { createNativeServices } from '@/services/createNativeServices';
+
+registerApp(createNativeServices());
