@@ -37,7 +37,7 @@ export class X11Desktop {
     const connection = new X11Connection(this.displayName);
     let source: XlibScreenSource | undefined;
     try {
-      source = new XlibScreenSource(connection, display.pixelSize);
+      source = new XlibScreenSource(connection, display.bounds);
       return new X11Capture(source, display, options);
     } catch (error) {
       (source ?? connection).close();

@@ -1,9 +1,10 @@
-import type { Rectangle } from '@outboard/protocol';
-import { AV_PIX_FMT_BGR0, FFmpegError, Frame } from 'node-av';
+import type { Rectangle, Size } from '@outboard/protocol';
+import { AV_PIX_FMT_BGR0 } from 'node-av/constants';
+import { FFmpegError, Frame } from 'node-av/lib';
 
 import type { Capture, CapturedFrame, CaptureOptions, Display } from '../../platform';
 import { getBoundingBox, intersectRectangles, isSameRectangle } from '../rectangles';
-import { copyPixels, drawCursor, type Bitmap, type Cursor } from './pixels';
+import { drawCursor, type Cursor } from './drawCursor';
 import type { CursorImage, ScreenEvent, ScreenSource } from './screenSource';
 
 /** Device motion raises an event, but a program that warps the pointer raises none. */
@@ -13,11 +14,10 @@ const EMPTY_REGION: Rectangle = { x: 0, y: 0, width: 0, height: 0 };
 
 /**
  * Keeps one frame equal to a display. The server reports each damaged area as it is drawn, and
- * `readFrame` fetches only the bounding box of those areas, so a still screen costs nothing.
+ * `readFrame` fetches only the rows that those areas span, so a still screen costs nothing.
  */
 export class X11Capture implements Capture {
-  private readonly frame = new Frame();
-  private readonly bitmap: Bitmap;
+  private readonly frame: Frame;
   private readonly pointerTimer: NodeJS.Timeout;
   private cursorImage: CursorImage | undefined;
   private cursor: Cursor | undefined;
@@ -36,7 +36,7 @@ export class X11Capture implements Capture {
   ) {
     this.assertDisplayUnchanged();
     this.cursorImage = source.getCursorImage();
-    this.bitmap = allocateBitmap(this.frame, display.bounds);
+    this.frame = allocateFrame(display.pixelSize);
     this.dirtyArea = display.bounds;
     source.watchEvents(() => this.checkForChanges());
     this.pointerTimer = setInterval(
@@ -70,23 +70,27 @@ export class X11Capture implements Capture {
   private async releaseResources(): Promise<void> {
     this.stop();
     await Promise.allSettled([this.pendingRead]);
-    this.source.close();
     this.frame.free();
+    this.source.close();
   }
 
   private async updateFrame(): Promise<CapturedFrame> {
     this.handleWaitingEvents();
-    const { frame, bitmap, dirtyArea: area } = this;
+    const { frame, source, dirtyArea } = this;
+    const { bounds } = this.display;
     const captureTimeMs = performance.now();
     this.dirtyArea = undefined;
     this.isChangeReported = false;
-    if (!area) return { frame, captureTimeMs, changedRegion: EMPTY_REGION };
+    if (!dirtyArea) return { frame, captureTimeMs, changedRegion: EMPTY_REGION };
 
-    copyPixels(await this.source.readPixels(area), area, bitmap);
-    // Outside `area` the frame already shows the cursor, and blending twice would darken it.
-    if (this.cursor) drawCursor(this.cursor, area, bitmap);
-    const changedRegion = { ...area, x: area.x - bitmap.bounds.x, y: area.y - bitmap.bounds.y };
-    return { frame, captureTimeMs, changedRegion };
+    // The server writes unpadded rows, so only whole rows can land directly in the frame.
+    const rows = { ...bounds, y: dirtyArea.y, height: dirtyArea.height };
+    await source.readRows(rows);
+    // The other rows already show the cursor, and blending it twice would darken it.
+    if (this.cursor) drawCursor(this.cursor, rows, { bounds, pixels: source.pixels });
+    // This points the frame at the pixels without copying them.
+    FFmpegError.throwIfError(frame.fromBuffer(source.pixels), 'Frame.fromBuffer');
+    return { frame, captureTimeMs, changedRegion: { ...rows, x: 0, y: rows.y - bounds.y } };
   }
 
   private checkForChanges(impliedEvent?: ScreenEvent): void {
@@ -166,12 +170,13 @@ export class X11Capture implements Capture {
   }
 }
 
-/** Allocates the pixels of `frame`, and returns a view of them. */
-function allocateBitmap(frame: Frame, bounds: Rectangle): Bitmap {
+function allocateFrame({ width, height }: Size): Frame {
+  const frame = new Frame();
   frame.alloc();
   frame.format = AV_PIX_FMT_BGR0;
-  frame.width = bounds.width;
-  frame.height = bounds.height;
+  frame.width = width;
+  frame.height = height;
+  // The buffer stays untouched, but FFmpeg copies a frame without one at every reference to it.
   FFmpegError.throwIfError(frame.getBuffer(), 'Frame.getBuffer');
-  return { bounds, pixels: frame.data![0]!, bytesPerRow: frame.linesize[0]! };
+  return frame;
 }

@@ -18,16 +18,18 @@ export interface CursorImage extends Size {
 
 /** What a capture needs of the X server, in screen coordinates. Throws once the server is gone. */
 export interface ScreenSource {
-  /** `onReadable` is called when `readEvent` may have an event, but not during `readPixels`. */
+  /** The captured display as unpadded BGR0 rows. Valid until `close`. */
+  readonly pixels: Buffer;
+  /** `onReadable` is called when `readEvent` may have an event, but not during `readRows`. */
   watchEvents(onReadable: () => void): void;
   unwatchEvents(): void;
   /** Returns undefined when no event is waiting. Any other method may leave events waiting. */
   readEvent(): ScreenEvent | undefined;
   /**
-   * Returns unpadded BGR0 rows, valid until the next call. An area is reported as damaged at most
-   * once between calls. No other method may be called until the promise settles.
+   * Updates `rows`, which span the display's width, in `pixels`. An area is reported as damaged at
+   * most once between calls. Only `unwatchEvents` may be called until the promise settles.
    */
-  readPixels(area: Rectangle): Promise<Buffer>;
+  readRows(rows: Rectangle): Promise<void>;
   getPointerPosition(): Point;
   getCursorImage(): CursorImage | undefined;
   listDisplays(): Display[];

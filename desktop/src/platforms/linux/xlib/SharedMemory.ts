@@ -7,6 +7,8 @@ import type { X11Connection } from './X11Connection';
 
 /** The depth whose pixels are BGR0 in memory. */
 const SUPPORTED_DEPTH = 24;
+/** FFmpeg's SIMD code may read this far past the last pixel. */
+const PADDING_BYTES = 64;
 const Z_PIXMAP = 2;
 const IPC_PRIVATE = 0;
 const IPC_RMID = 0;
@@ -29,7 +31,7 @@ export class SharedMemory {
       throw new Error(`The X screen has depth ${depth}; only ${SUPPORTED_DEPTH} is supported`);
     }
     const byteLength = maxSize.width * maxSize.height * BYTES_PER_PIXEL;
-    const shmid = xlib.shmget(IPC_PRIVATE, byteLength, SEGMENT_MODE);
+    const shmid = xlib.shmget(IPC_PRIVATE, byteLength + PADDING_BYTES, SEGMENT_MODE);
     if (shmid < 0) throw new Error(`shmget of ${byteLength} bytes failed: errno ${koffi.errno()}`);
     this.address = xlib.shmat(shmid, null, 0);
     // Linux frees a removed segment at its last detach, even after a crash, and still lets the
@@ -53,8 +55,8 @@ export class SharedMemory {
     }
   }
 
-  /** Returns an `XImage *` over the start of `pixels`, with unpadded rows. Free it with XFree. */
-  createImage({ width, height }: Size): bigint {
+  /** Returns an `XImage *` over `pixels` from `byteOffset`, with unpadded rows. Free it with XFree. */
+  createImage({ width, height }: Size, byteOffset = 0): bigint {
     const { xlib, display, screen } = this.connection;
     const visual = xlib.XDefaultVisual(display, screen);
     return xlib.XShmCreateImage(
@@ -62,7 +64,7 @@ export class SharedMemory {
       visual,
       SUPPORTED_DEPTH,
       Z_PIXMAP,
-      this.address,
+      this.address + BigInt(byteOffset),
       this.segmentInfo,
       width,
       height,

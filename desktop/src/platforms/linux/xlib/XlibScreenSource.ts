@@ -1,9 +1,14 @@
 import { promisify } from 'node:util';
-import type { Point, Rectangle, Size } from '@outboard/protocol';
+import type { Point, Rectangle } from '@outboard/protocol';
 import koffi from 'koffi';
 
 import type { Display } from '../../platform';
-import type { CursorImage, ScreenEvent, ScreenSource } from '../capture/screenSource';
+import {
+  BYTES_PER_PIXEL,
+  type CursorImage,
+  type ScreenEvent,
+  type ScreenSource,
+} from '../capture/screenSource';
 import { convertToDisplays } from '../displays/monitors';
 import { SharedMemory } from './SharedMemory';
 import { decodeLongs, EVENT_BYTE_LENGTH, XDamageNotifyEvent, XFixesCursorImage } from './structs';
@@ -28,13 +33,13 @@ export class XlibScreenSource implements ScreenSource {
   private readonly cursorEventType: number;
   private readonly damage: number;
   private readonly memory: SharedMemory;
-  private onReadable: (() => void) | undefined;
+  private onReadable = (): void => {};
   private socketPoll: ReturnType<typeof koffi.node.poll> | undefined;
 
   /** Takes ownership of `connection`, unless it throws. No other object may use it. */
   constructor(
     private readonly connection: X11Connection,
-    maxSize: Size,
+    private readonly bounds: Rectangle,
   ) {
     const { xlib, display, rootWindow } = connection;
     const damageEventBase: [number] = [0];
@@ -58,18 +63,19 @@ export class XlibScreenSource implements ScreenSource {
     mask.writeUInt32LE(1 << XI_RAW_MOTION);
     const eventMask = { deviceid: XI_ALL_MASTER_DEVICES, mask_len: mask.length, mask };
     xlib.XISelectEvents(display, rootWindow, eventMask, 1);
-    this.memory = new SharedMemory(connection, maxSize);
+    this.memory = new SharedMemory(connection, bounds);
+  }
+
+  get pixels(): Buffer {
+    return this.memory.pixels;
   }
 
   watchEvents(onReadable: () => void): void {
     const { xlib, display } = this.connection;
-    this.onReadable = onReadable;
+    // koffi calls back outside Node's callback scope, where promises would not advance.
+    this.onReadable = () => void setImmediate(onReadable);
     // The socket joins Node's event loop, so waiting takes neither a timer nor a thread.
-    this.socketPoll = koffi.node.poll(
-      xlib.XConnectionNumber(display),
-      { readable: true },
-      onReadable,
-    );
+    this.socketPoll = koffi.node.poll(xlib.XConnectionNumber(display), this.onReadable);
   }
 
   unwatchEvents(): void {
@@ -97,23 +103,22 @@ export class XlibScreenSource implements ScreenSource {
     return undefined;
   }
 
-  async readPixels(area: Rectangle): Promise<Buffer> {
+  async readRows(rows: Rectangle): Promise<void> {
     const { xlib, display, rootWindow } = this.connection;
     // Clearing the damage first means that anything drawn during the read is reported again.
     xlib.XDamageSubtract(display, this.damage, 0, 0);
-    const image = this.memory.createImage(area);
+    const byteOffset = (rows.y - this.bounds.y) * rows.width * BYTES_PER_PIXEL;
+    const image = this.memory.createImage(rows, byteOffset);
     // The reply makes the socket readable, and only the thread that waits for it may read it.
     this.socketPoll?.stop();
     try {
       const getImage = promisify(xlib.XShmGetImage.async);
-      if (await getImage(display, rootWindow, image, area.x, area.y, ALL_PLANES)) {
-        return this.memory.pixels;
-      }
+      if (await getImage(display, rootWindow, image, rows.x, rows.y, ALL_PLANES)) return;
       this.connection.assertOpen();
-      throw new Error(`XShmGetImage failed for area ${JSON.stringify(area)}`);
+      throw new Error(`XShmGetImage failed for rows ${JSON.stringify(rows)}`);
     } finally {
       xlib.XFree(image);
-      this.socketPoll?.start({ readable: true }, this.onReadable!);
+      this.socketPoll?.start(this.onReadable);
     }
   }
 
