@@ -5,8 +5,12 @@ import { type ByteStream, normalizeAddress } from '@outboard/protocol';
 
 /** A closed stream has this long to deliver its final bytes to a peer that does not respond. */
 const LINGER_TIMEOUT_MS = 1_000;
-/** Two frames of the largest size. A peer that leaves more unread has stopped reading. */
-const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
+/** Twice what MediaSender keeps in flight. A peer that leaves more unread has stopped reading. */
+const MAX_UNSENT_BYTES = 32 * 1024 * 1024;
+
+export interface TcpStream extends ByteStream {
+  readonly localAddress: string;
+}
 
 export interface TcpListener {
   port: number;
@@ -14,10 +18,11 @@ export interface TcpListener {
   close(): void;
 }
 
-function createByteStream(socket: Socket): ByteStream {
+function createTcpStream(socket: Socket): TcpStream {
   // 'close' follows every 'error', and the listener treats all causes alike.
   socket.on('error', () => undefined);
   return {
+    localAddress: normalizeAddress(socket.localAddress ?? ''),
     remoteAddress: normalizeAddress(socket.remoteAddress ?? ''),
     setListener(listener) {
       socket.on('data', (chunk) => listener.onData(chunk));
@@ -41,11 +46,9 @@ function createByteStream(socket: Socket): ByteStream {
 export async function listenTcp(
   host: string,
   port: number,
-  onConnection: (stream: ByteStream) => void,
+  onConnection: (stream: TcpStream) => void,
 ): Promise<TcpListener> {
-  const server = createServer({ noDelay: true }, (socket) =>
-    onConnection(createByteStream(socket)),
-  );
+  const server = createServer({ noDelay: true }, (socket) => onConnection(createTcpStream(socket)));
   await once(server.listen(port, host), 'listening');
   // A failed accept, such as EMFILE, affects one connection and leaves the server listening.
   server.on('error', () => undefined);
@@ -58,7 +61,7 @@ export async function connectTcp(
   port: number,
   timeoutMs: number,
   signal?: AbortSignal,
-): Promise<ByteStream> {
+): Promise<TcpStream> {
   const socket = connect({ host: address, port, noDelay: true });
   const timer = setTimeout(
     () => socket.destroy(new Error(`No connection to ${address}:${port} within ${timeoutMs} ms`)),
@@ -66,7 +69,7 @@ export async function connectTcp(
   );
   try {
     await once(socket, 'connect', { signal });
-    return createByteStream(socket);
+    return createTcpStream(socket);
   } catch (error) {
     socket.destroy();
     throw error;

@@ -1,0 +1,61 @@
+import { hostname } from 'node:os';
+
+import {
+  type ComputerIdentity,
+  deriveKeyPair,
+  hexToBytes,
+  peerNameSchema,
+} from '@outboard/protocol';
+
+import type { EncoderCandidate } from '../media/encoders';
+import { LocalNetwork } from '../network/LocalNetwork';
+import type { Platform } from '../platforms/platform';
+import type { Storage } from '../storage/openStorage';
+import type { TrustedTablets } from '../storage/TrustedTablets';
+import { VirtualDisplayPool } from './VirtualDisplayPool';
+
+/** What all sessions of one process share. */
+export interface SessionContext {
+  platform: Platform;
+  encoders: EncoderCandidate[];
+  identity: ComputerIdentity;
+  trustedTablets: TrustedTablets;
+  network: LocalNetwork;
+  virtualDisplays: VirtualDisplayPool;
+}
+
+export interface ComputerOptions {
+  platform: Platform;
+  /** The encoders that work, best first. */
+  encoders: EncoderCandidate[];
+  /** The name that tablets show. The default is the host name. */
+  computerName?: string;
+  network?: LocalNetwork;
+}
+
+function getHostName(): string {
+  return peerNameSchema.catch('Computer').parse(hostname().split('.')[0]);
+}
+
+export function createSessionContext(options: ComputerOptions, storage: Storage): SessionContext {
+  const {
+    platform,
+    encoders,
+    computerName = getHostName(),
+    network = new LocalNetwork(),
+  } = options;
+  return {
+    platform,
+    encoders,
+    network,
+    identity: {
+      id: storage.identity.id,
+      name: computerName,
+      os: platform.os,
+      codecs: [...new Set(encoders.map((encoder) => encoder.codec))],
+      keyPair: deriveKeyPair(hexToBytes(storage.identity.privateKey)),
+    },
+    trustedTablets: storage.trustedTablets,
+    virtualDisplays: new VirtualDisplayPool(platform),
+  };
+}
