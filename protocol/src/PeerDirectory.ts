@@ -17,7 +17,7 @@ export interface ResolvedService {
 export interface Peer<Advertisement> {
   advertisement: Advertisement;
   /** Only those that pass the subnet rule. The one that last answered a probe is first. */
-  addresses: string[];
+  addresses: [string, ...string[]];
   port: number;
   lastSeen: Date;
 }
@@ -45,12 +45,16 @@ export class PeerDirectory<Advertisement extends { id: string }> {
 
   addService({ instanceName, port, txt, ...service }: ResolvedService): void {
     const advertisement = this.options.parseTxt(txt);
-    const addresses = service.addresses
+    const [firstAddress, ...otherAddresses] = service.addresses
       .filter(this.options.isAddressAllowed)
       .slice(0, MAX_ADDRESS_COUNT);
-    if (!advertisement || addresses.length === 0 || port < 1 || port > 65_535) return;
+    if (!advertisement || !firstAddress || port < 1 || port > 65_535) return;
     if (!this.entries.has(instanceName) && !this.reserveEntry()) return;
-    this.recordSighting(instanceName, { advertisement, addresses, port });
+    this.recordSighting(instanceName, {
+      advertisement,
+      addresses: [firstAddress, ...otherAddresses],
+      port,
+    });
   }
 
   removeService(instanceName: string): void {
@@ -84,8 +88,8 @@ export class PeerDirectory<Advertisement extends { id: string }> {
       const wasReplaced = this.entries.get(instanceName)?.peer !== peer;
       if (wasReplaced) return;
       if (isReachable) {
-        const addresses = [address, ...peer.addresses.filter((other) => other !== address)];
-        this.recordSighting(instanceName, { ...peer, addresses });
+        const otherAddresses = peer.addresses.filter((other) => other !== address);
+        this.recordSighting(instanceName, { ...peer, addresses: [address, ...otherAddresses] });
         return;
       }
     }
