@@ -67,7 +67,8 @@ export interface ControlChannelHandler {
   isAddressAllowed(address: string): boolean;
   /** Asked at a connection's first record, before any key operation. */
   getRefusal(): Refusal | null;
-  onRequest(request: ConnectRequest): void;
+  /** Starts a session and returns true, or closes the request's connection and returns false. */
+  admitRequest(request: ConnectRequest): boolean;
 }
 
 /** Authenticated connections to computers. See createControlChannel. */

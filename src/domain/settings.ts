@@ -1,3 +1,4 @@
+import type { DocumentFormat } from '@outboard/protocol';
 import { z } from 'zod';
 
 export const MIN_POINTER_SPEED = 0.5;
@@ -22,3 +23,9 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export const SETTINGS_FORMAT: DocumentFormat<Settings> = {
+  key: 'outboard.settings',
+  version: 1,
+  schema: settingsSchema,
+};

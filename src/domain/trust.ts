@@ -1,5 +1,7 @@
 import {
+  type AuthenticatedComputer,
   createLenientArraySchema,
+  type DocumentFormat,
   hex32Schema,
   operatingSystemSchema,
   peerNameSchema,
@@ -8,7 +10,7 @@ import { z } from 'zod';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-/** Only the fingerprint is essential; any other invalid field takes a default. */
+/** Only the fingerprint is essential. Other fields take a default until the next connection. */
 const trustedComputerSchema = z.object({
   publicKeyFingerprint: hex32Schema,
   id: z.guid().catch(NIL_UUID),
@@ -18,6 +20,49 @@ const trustedComputerSchema = z.object({
   lastConnectedAt: z.iso.datetime().nullable().catch(null),
 });
 
-export const trustedComputersSchema = createLenientArraySchema(trustedComputerSchema);
-
 export type TrustedComputer = z.infer<typeof trustedComputerSchema>;
+
+export const TRUST_FORMAT: DocumentFormat<TrustedComputer[]> = {
+  key: 'outboard.trustedComputers',
+  version: 1,
+  schema: createLenientArraySchema(trustedComputerSchema),
+};
+
+export type TrustLevel = 'trusted' | 'key-changed' | 'unknown';
+
+/** `selectedId` is the id of the list entry that the user pressed Connect on, if any. */
+export function getTrustLevel(
+  trustedComputers: readonly TrustedComputer[],
+  computer: AuthenticatedComputer,
+  selectedId?: string,
+): TrustLevel {
+  if (trustedComputers.some((trusted) => trusted.publicKeyFingerprint === computer.fingerprint)) {
+    return 'trusted';
+  }
+  const isIdKnown = trustedComputers.some(({ id }) => id === computer.id || id === selectedId);
+  return isIdKnown ? 'key-changed' : 'unknown';
+}
+
+/** Returns the list with `computer` added, replacing an entry with its id and an older key. */
+export function addTrustedComputer(
+  trustedComputers: readonly TrustedComputer[],
+  { id, name, os, fingerprint }: AuthenticatedComputer,
+): TrustedComputer[] {
+  const now = new Date().toISOString();
+  return [
+    ...trustedComputers.filter((trusted) => trusted.id !== id),
+    { publicKeyFingerprint: fingerprint, id, name, os, pairedAt: now, lastConnectedAt: now },
+  ];
+}
+
+/** Returns the list with the entry for `computer`, if it has one, brought up to date. */
+export function updateTrustedComputer(
+  trustedComputers: readonly TrustedComputer[],
+  { id, name, os, fingerprint }: AuthenticatedComputer,
+): TrustedComputer[] {
+  return trustedComputers.map((trusted) =>
+    trusted.publicKeyFingerprint === fingerprint
+      ? { ...trusted, id, name, os, lastConnectedAt: new Date().toISOString() }
+      : trusted,
+  );
+}

@@ -1,4 +1,10 @@
-import type { DocumentProblem, InputMessage, Size } from '@outboard/protocol';
+import type {
+  AuthenticatedComputer,
+  DocumentProblem,
+  InputMessage,
+  Size,
+  TabletIdentity,
+} from '@outboard/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { DiscoveredComputer, Presence } from '@/domain/discovery/presence';
@@ -11,10 +17,11 @@ import type { TrustedComputer } from '@/domain/trust';
 export type StorageProblem = DocumentProblem | 'save-failed';
 
 export interface IdentityState {
-  /** `unavailable`: the secure store refused, or the stored identity has a `problem`. */
+  /** `unavailable`: the secure store refused the private key, so the tablet cannot pair. */
   status: 'ready' | 'unavailable';
-  /** Empty when no stored identity could be read. */
   displayName: string;
+  /** Null while `status` is `unavailable`. */
+  identity: TabletIdentity | null;
   problem: StorageProblem | null;
   /** Returns false, and changes nothing, if `name` fails displayNameSchema. */
   renameTablet(name: string): boolean;
@@ -31,6 +38,8 @@ export interface SettingsState {
 export interface TrustState {
   computers: TrustedComputer[];
   problem: StorageProblem | null;
+  /** Both sides accepted. Adds `computer` if `shouldTrust`, and otherwise updates its entry. */
+  recordConnection(computer: AuthenticatedComputer, shouldTrust: boolean): void;
   forgetComputer(publicKeyFingerprint: string): void;
   forgetAllComputers(): void;
 }

@@ -29,3 +29,10 @@ export interface Presence {
   /** Sorted by name. Empty unless `status` is `advertising`. */
   computers: DiscoveredComputer[];
 }
+
+export const INITIAL_PRESENCE: Presence = {
+  status: 'starting',
+  interfaces: [],
+  port: null,
+  computers: [],
+};
