@@ -16,7 +16,6 @@ export function openSceneCapture(
   pixelSize: Size,
   { fps, onChange, isStill }: CaptureOptions & { isStill: boolean },
 ): Capture {
-  const context = createCanvas(pixelSize.width, pixelSize.height).getContext('2d');
   const scale = pixelSize.width / scene.size.width;
   const bounds = { x: 0, y: 0, ...pixelSize };
   const bytesPerRow = pixelSize.width * BYTES_PER_PIXEL;
@@ -39,14 +38,12 @@ export function openSceneCapture(
 
   const drawRegion = (region: Rectangle, timeMs: number): void => {
     const { x, y, width, height } = region;
-    context.save();
-    context.beginPath();
-    context.rect(x, y, width, height);
-    context.clip();
-    context.scale(scale, scale);
+    // Reading back a canvas takes time for its whole area, so each region gets its own.
+    const canvas = createCanvas(width, height);
+    const context = canvas.getContext('2d');
+    context.setTransform(scale, 0, 0, scale, -x, -y);
     drawScene(context, scene, timeMs);
-    context.restore();
-    const { data } = context.getImageData(x, y, width, height);
+    const data = canvas.data();
     const regionRowLength = width * BYTES_PER_PIXEL;
     for (let row = 0; row < height; row++) {
       const rowPixels = data.subarray(row * regionRowLength, (row + 1) * regionRowLength);

@@ -75,9 +75,8 @@ export class NotesContent implements WindowContent {
       { x: 0, y: 52 },
       { size: 30, color: COLORS.ink, face: 'bold' },
     );
-    lines.forEach((line, index) => {
-      drawText(context, line, { x: 0, y: BODY_TOP + index * LINE_HEIGHT }, BODY_STYLE);
-    });
+    setTextStyle(context, BODY_STYLE);
+    lines.forEach((line, index) => context.fillText(line, 0, BODY_TOP + index * LINE_HEIGHT));
     const caretX = context.measureText(lines.at(-1) ?? '').width;
     context.fillStyle = COLORS.accent;
     context.fillRect(caretX + 1, BODY_TOP + (lines.length - 1) * LINE_HEIGHT - 10, 2, 20);
