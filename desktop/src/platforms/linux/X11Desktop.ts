@@ -80,7 +80,8 @@ export class X11Desktop {
 
   /** Throws a PlatformError when the server is gone. */
   checkConnection(): void {
-    this.connection.xlib.XSync(this.connection.display, 0);
+    // Only a round trip reveals it.
+    this.connection.getPointerPosition();
     this.connection.assertOpen();
   }
 

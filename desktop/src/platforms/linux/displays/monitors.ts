@@ -24,7 +24,9 @@ export function isRemainderMonitor(monitor: Monitor): boolean {
 }
 
 /** Exactly one display is primary, although X11 allows none. */
-export function convertToDisplays(monitors: Monitor[]): Display[] {
+export function convertToDisplays(allMonitors: Monitor[]): Display[] {
+  // A monitor whose outputs are all disabled has no area.
+  const monitors = allMonitors.filter(({ bounds }) => bounds.width > 0 && bounds.height > 0);
   const primaryMonitor =
     monitors.find((monitor) => monitor.isPrimary) ??
     monitors.find((monitor) => !isVirtualMonitor(monitor)) ??

@@ -23,7 +23,7 @@ export interface Output {
   id: number;
   /** The area that it scans out. Absent while it is disabled. */
   bounds?: Rectangle;
-  /** Disconnected and disabled, with a CRTC free to drive it. */
+  /** Disabled and without a panel, with a CRTC free to drive it. */
   isSpare: boolean;
   /** Enabled without video timings, as on Xvfb: no panel shows it. */
   isHeadless: boolean;

@@ -10,7 +10,10 @@ interface Keystroke {
   shiftKeycode?: number;
 }
 
-/** Turns keys and keysyms into keycodes of the active layout, or else into spare keycodes. */
+/**
+ * Turns keys and keysyms into keycodes of the active layout, or else into spare keycodes. On a
+ * keyboard that has none to spare, it skips what the layout lacks.
+ */
 export class Keyboard {
   readonly spareKeycodes: SpareKeycodes;
   /** A release uses the keycode of its press, even if the layout changed in between. */
@@ -22,13 +25,13 @@ export class Keyboard {
     );
   }
 
-  /** Returns false, having sent nothing, when `key` needs a spare keycode and none is free yet. */
+  /** Returns false, having sent nothing, when `key` must wait for a spare keycode. */
   pressKey(key: Key): boolean {
     if (this.keycodesByPressedKey.has(key)) this.releaseKey(key);
     const keysym = convertKeyToKeysym(key);
     const keymap = this.backend.getKeymap();
     const keycode = findKeycode(keymap, keysym) ?? this.spareKeycodes.bindKeysym(keysym, keymap);
-    if (keycode === undefined) return false;
+    if (keycode === undefined) return !this.spareKeycodes.hasExpiringBinding;
     this.keycodesByPressedKey.set(key, keycode);
     this.sendKeycode(keycode, true);
     return true;
@@ -45,19 +48,23 @@ export class Keyboard {
     for (const key of this.keycodesByPressedKey.keys()) this.releaseKey(key);
   }
 
-  /** Types `keysyms` until it runs out of spare keycodes, and returns how many it typed. */
-  typeKeysyms(keysyms: number[]): number {
+  /** Types `keysyms` until one must wait for a spare keycode, and returns the rest. */
+  typeKeysyms(keysyms: number[]): number[] {
     // All mapping precedes all typing, so that a client reloads the mapping once.
     const keymap = this.backend.getKeymap();
     const keystrokes: Keystroke[] = [];
-    for (const keysym of keysyms) {
-      const keystroke = this.resolveKeystroke(keysym, keymap);
-      if (!keystroke) break;
-      this.spareKeycodes.recordUse(keystroke.keycode);
-      keystrokes.push(keystroke);
+    let index = 0;
+    for (; index < keysyms.length; index++) {
+      const keystroke = this.resolveKeystroke(keysyms[index]!, keymap);
+      if (keystroke) {
+        this.spareKeycodes.recordUse(keystroke.keycode);
+        keystrokes.push(keystroke);
+      } else if (this.spareKeycodes.hasExpiringBinding) {
+        break;
+      }
     }
     if (keystrokes.length > 0) this.sendKeystrokes(keystrokes);
-    return keystrokes.length;
+    return keysyms.slice(index);
   }
 
   private resolveKeystroke(keysym: number, keymap: Keymap): Keystroke | undefined {

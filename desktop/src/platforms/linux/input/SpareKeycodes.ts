@@ -25,6 +25,11 @@ export class SpareKeycodes {
     return this.bindingsByKeycode.size > 0;
   }
 
+  /** Whether waiting will free a keycode for `bindKeysym`. */
+  get hasExpiringBinding(): boolean {
+    return [...this.bindingsByKeycode.keys()].some((keycode) => !this.isPressed(keycode));
+  }
+
   /** Maps a keycode to `keysym`, and updates `keymap`. Returns undefined when none is free yet. */
   bindKeysym(keysym: number, keymap: Keymap): number | undefined {
     this.forgetOverwrittenBindings(keymap);

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Key, Point, PointerButton } from '@outboard/protocol';
 
 import type { InputDevice } from '../../platform';
@@ -80,7 +79,7 @@ export class X11Input implements InputDevice {
       for (const button of this.pressedButtons) this.backend.setButton(button, false);
     });
     if (!this.keyboard.spareKeycodes.hasBindings) return;
-    await sleep(REUSE_DELAY_MS);
+    await new Promise((resolve) => setTimeout(resolve, REUSE_DELAY_MS));
     this.restoreMapping();
   }
 
@@ -135,7 +134,7 @@ export class X11Input implements InputDevice {
         return true;
       case 'text':
         this.postponeRestore();
-        operation.keysyms.splice(0, this.keyboard.typeKeysyms(operation.keysyms));
+        operation.keysyms = this.keyboard.typeKeysyms(operation.keysyms);
         return operation.keysyms.length === 0;
     }
   }

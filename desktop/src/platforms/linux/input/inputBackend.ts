@@ -17,6 +17,7 @@ export interface InputBackend {
   getPointerPosition(): Point;
   movePointer(position: Point): void;
 
+  /** `button` is the one that clients receive, whatever the pointer's button mapping. */
   setButton(button: number, isPressed: boolean): void;
   setKeycode(keycode: number, isPressed: boolean): void;
   getKeymap(): Keymap;

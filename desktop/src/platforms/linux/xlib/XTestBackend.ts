@@ -1,11 +1,12 @@
 import type { Point } from '@outboard/protocol';
 
 import type { InputBackend, Keymap, KeysymPair } from '../input/inputBackend';
-import { decodeLongs, EVENT_BYTE_LENGTH } from './structs';
+import { decodeLongs, EVENT_BYTE_LENGTH, passStruct, XkbStateRec } from './structs';
 import type { X11Connection } from './X11Connection';
 
 const NO_DELAY = 0;
 const NO_SYMBOL = 0;
+const MAX_BUTTON_COUNT = 256;
 const SHIFT_MASK = 1;
 const LOCK_MASK = 2;
 const XKB_USE_CORE_KEYBOARD = 0x100;
@@ -35,7 +36,12 @@ export class XTestBackend implements InputBackend {
 
   setButton(button: number, isPressed: boolean): void {
     const { xlib, display } = this.connection;
-    xlib.XTestFakeButtonEvent(display, button, Number(isPressed), NO_DELAY);
+    // The server maps injected buttons too, and a left-handed mapping swaps 1 and 3.
+    const mapping = Buffer.alloc(MAX_BUTTON_COUNT);
+    xlib.XGetPointerMapping(display, mapping, mapping.length);
+    const physicalButton = mapping.indexOf(button) + 1;
+    if (physicalButton === 0) return;
+    xlib.XTestFakeButtonEvent(this.connection.display, physicalButton, Number(isPressed), NO_DELAY);
   }
 
   setKeycode(keycode: number, isPressed: boolean): void {
@@ -95,7 +101,8 @@ export class XTestBackend implements InputBackend {
 
   private getKeyboardState(): { group: number; locked_mods: number } {
     const state = { group: 0, locked_mods: 0 };
-    this.connection.xlib.XkbGetState(this.connection.display, XKB_USE_CORE_KEYBOARD, state);
+    const { xlib, display } = this.connection;
+    xlib.XkbGetState(display, XKB_USE_CORE_KEYBOARD, passStruct(state, XkbStateRec));
     return state;
   }
 

@@ -4,7 +4,7 @@ import koffi from 'koffi';
 import { calculateModeTimings } from '../displays/modeTimings';
 import type { Monitor, MonitorDefinition, Output, Randr } from '../displays/randr';
 import { withScreenResources } from './randrResources';
-import { decodeLongs, XRRMonitorInfo } from './structs';
+import { decodeLongs, passStruct, XRRModeInfo, XRRMonitorInfo } from './structs';
 import type { X11Connection } from './X11Connection';
 
 const NONE = 0;
@@ -52,7 +52,7 @@ export class XlibRandr implements Randr {
 
   addMonitor({ name, isPrimary, bounds = AUTOMATIC_BOUNDS, outputIds }: MonitorDefinition): void {
     const { xlib, display, rootWindow } = this.connection;
-    xlib.XRRSetMonitor(display, rootWindow, {
+    const monitor = {
       ...bounds,
       name: this.internAtom(name),
       primary: Number(isPrimary),
@@ -61,7 +61,8 @@ export class XlibRandr implements Randr {
       mheight: this.convertToMillimeters(bounds.height),
       noutput: outputIds.length,
       outputs: outputIds,
-    });
+    };
+    xlib.XRRSetMonitor(display, rootWindow, passStruct(monitor, XRRMonitorInfo));
   }
 
   deleteMonitor(name: string): void {
@@ -71,10 +72,10 @@ export class XlibRandr implements Randr {
 
   listOutputs(): Output[] {
     return withScreenResources(this.connection, ({ outputs }) =>
-      outputs.map(({ id, isConnected, crtc, freeCrtc }) => ({
+      outputs.map(({ id, hasPanel, crtc, freeCrtc }) => ({
         id,
         bounds: crtc?.bounds,
-        isSpare: !isConnected && !crtc && freeCrtc !== undefined,
+        isSpare: !hasPanel && !crtc && freeCrtc !== undefined,
         isHeadless: crtc?.mode?.dotClock === 0,
       })),
     );
@@ -82,14 +83,15 @@ export class XlibRandr implements Randr {
 
   enableOutput(outputId: number, modeName: string, bounds: Rectangle): boolean {
     const { xlib, display, rootWindow } = this.connection;
-    const mode = xlib.XRRCreateMode(display, rootWindow, {
+    const modeInfo = {
       ...calculateModeTimings(bounds),
       id: NONE,
       name: modeName,
       nameLength: Buffer.byteLength(modeName),
       hSkew: 0,
       modeFlags: 0,
-    });
+    };
+    const mode = xlib.XRRCreateMode(display, rootWindow, passStruct(modeInfo, XRRModeInfo));
     xlib.XRRAddOutputMode(display, outputId, mode);
     return withScreenResources(this.connection, ({ pointer, outputs }) => {
       const crtcId = outputs.find(({ id }) => id === outputId)?.freeCrtc?.id ?? NONE;

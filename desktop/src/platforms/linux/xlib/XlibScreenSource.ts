@@ -11,7 +11,14 @@ import {
 } from '../capture/screenSource';
 import { convertToDisplays } from '../displays/monitors';
 import { SharedMemory } from './SharedMemory';
-import { decodeLongs, EVENT_BYTE_LENGTH, XDamageNotifyEvent, XFixesCursorImage } from './structs';
+import {
+  decodeLongs,
+  EVENT_BYTE_LENGTH,
+  passStruct,
+  XDamageNotifyEvent,
+  XFixesCursorImage,
+  XIEventMask,
+} from './structs';
 import type { X11Connection } from './X11Connection';
 import { XlibRandr } from './XlibRandr';
 
@@ -62,7 +69,7 @@ export class XlibScreenSource implements ScreenSource {
     const mask = Buffer.alloc(4);
     mask.writeUInt32LE(1 << XI_RAW_MOTION);
     const eventMask = { deviceid: XI_ALL_MASTER_DEVICES, mask_len: mask.length, mask };
-    xlib.XISelectEvents(display, rootWindow, eventMask, 1);
+    xlib.XISelectEvents(display, rootWindow, passStruct(eventMask, XIEventMask), 1);
     this.memory = new SharedMemory(connection, bounds);
   }
 

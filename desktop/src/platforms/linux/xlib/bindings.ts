@@ -1,8 +1,6 @@
 import koffi from 'koffi';
 
 import { PlatformError } from '../../platform';
-// Registers the struct names that the prototypes use.
-import './structs';
 
 type NativeFunction = ReturnType<ReturnType<typeof koffi.load>['func']>;
 
@@ -42,11 +40,12 @@ const PROTOTYPES = {
     XSetSelectionOwner: 'int (void *display, ulong selection, ulong owner, ulong time)',
     XQueryPointer: `int (void *display, ulong window, _Out_ ulong *root, _Out_ ulong *child,
       _Out_ int *rootX, _Out_ int *rootY, _Out_ int *x, _Out_ int *y, _Out_ uint *mask)`,
+    XGetPointerMapping: 'int (void *display, uchar *buttons, int count)',
     XDisplayKeycodes: 'int (void *display, _Out_ int *min, _Out_ int *max)',
     XGetKeyboardMapping: 'void * (void *display, uchar first, int count, _Out_ int *perKeycode)',
     XChangeKeyboardMapping:
       'int (void *display, int first, int perKeycode, ulong *keysyms, int count)',
-    XkbGetState: 'int (void *display, uint device, _Out_ XkbStateRec *state)',
+    XkbGetState: 'int (void *display, uint device, _Out_ void *state)',
     XkbLockModifiers: 'int (void *display, uint device, uint affect, uint values)',
     XkbGetMap: 'void * (void *display, uint which, uint device)',
     XkbFreeKeyboard: 'void (void *keyboard, uint which, int freeAll)',
@@ -71,12 +70,12 @@ const PROTOTYPES = {
   },
   'libXi.so.6': {
     XIQueryVersion: 'int (void *display, _Inout_ int *major, _Inout_ int *minor)',
-    XISelectEvents: 'int (void *display, ulong window, XIEventMask *masks, int count)',
+    XISelectEvents: 'int (void *display, ulong window, void *masks, int count)',
   },
   'libXrandr.so.2': {
     XRRGetMonitors: 'void * (void *display, ulong window, int isActive, _Out_ int *count)',
     XRRFreeMonitors: 'void (void *monitors)',
-    XRRSetMonitor: 'void (void *display, ulong window, XRRMonitorInfo *monitor)',
+    XRRSetMonitor: 'void (void *display, ulong window, void *monitor)',
     XRRDeleteMonitor: 'void (void *display, ulong window, ulong name)',
     XRRGetScreenSizeRange: `int (void *display, ulong window, _Out_ int *minWidth,
       _Out_ int *minHeight, _Out_ int *maxWidth, _Out_ int *maxHeight)`,
@@ -90,7 +89,7 @@ const PROTOTYPES = {
     XRRFreeCrtcInfo: 'void (void *crtc)',
     XRRSetCrtcConfig: `int (void *display, void *resources, ulong crtc, ulong time, int x, int y,
       ulong mode, ushort rotation, ulong *outputs, int count)`,
-    XRRCreateMode: 'ulong (void *display, ulong window, XRRModeInfo *mode)',
+    XRRCreateMode: 'ulong (void *display, ulong window, void *mode)',
     XRRDestroyMode: 'void (void *display, ulong mode)',
     XRRAddOutputMode: 'void (void *display, ulong output, ulong mode)',
     XRRDeleteOutputMode: 'void (void *display, ulong output, ulong mode)',

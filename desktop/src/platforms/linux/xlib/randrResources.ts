@@ -27,7 +27,7 @@ export interface CrtcInfo {
 
 export interface OutputInfo {
   id: number;
-  isConnected: boolean;
+  hasPanel: boolean;
   crtc?: CrtcInfo;
   /** An unused CRTC that can drive this output. */
   freeCrtc?: CrtcInfo;
@@ -69,7 +69,8 @@ export function withScreenResources<Result>(
       xlib.XRRFreeOutputInfo(outputPointer);
       return {
         id,
-        isConnected: output.connection === RR_CONNECTED,
+        // The dummy driver reports an output as connected from its first use, but without modes.
+        hasPanel: output.connection === RR_CONNECTED && output.nmode > 0,
         crtc: crtcs.find((crtc) => crtc.id === output.crtc && crtc.mode),
         freeCrtc: crtcs.find((crtc) => possibleCrtcIds.includes(crtc.id) && !crtc.mode),
       };

@@ -1,4 +1,4 @@
-import koffi from 'koffi';
+import koffi, { type TypeObject } from 'koffi';
 
 // Layouts of the C structs that the bindings read or write. Members keep their C names.
 
@@ -49,9 +49,9 @@ export const XFixesCursorImage = koffi.struct({
   pixels: 'void *',
 });
 
-koffi.struct('XIEventMask', { deviceid: 'int', mask_len: 'int', mask: 'uchar *' });
+export const XIEventMask = koffi.struct({ deviceid: 'int', mask_len: 'int', mask: 'uchar *' });
 
-koffi.struct('XkbStateRec', {
+export const XkbStateRec = koffi.struct({
   group: 'uchar',
   locked_group: 'uchar',
   base_group: 'ushort',
@@ -68,7 +68,7 @@ koffi.struct('XkbStateRec', {
   ptr_buttons: 'ushort',
 });
 
-export const XRRMonitorInfo = koffi.struct('XRRMonitorInfo', {
+export const XRRMonitorInfo = koffi.struct({
   name: 'ulong',
   primary: 'int',
   automatic: 'int',
@@ -82,7 +82,7 @@ export const XRRMonitorInfo = koffi.struct('XRRMonitorInfo', {
   outputs: 'ulong *',
 });
 
-export const XRRModeInfo = koffi.struct('XRRModeInfo', {
+export const XRRModeInfo = koffi.struct({
   id: 'ulong',
   width: 'uint',
   height: 'uint',
@@ -121,6 +121,9 @@ export const XRROutputInfo = koffi.struct({
   subpixel_order: 'ushort',
   ncrtc: 'int',
   crtcs: 'void *',
+  nclone: 'int',
+  clones: 'void *',
+  nmode: 'int',
 });
 
 export const XRRCrtcInfo = koffi.struct({
@@ -131,6 +134,11 @@ export const XRRCrtcInfo = koffi.struct({
   height: 'uint',
   mode: 'ulong',
 });
+
+/** Passes `value` to a `void *` parameter as a pointer to the struct `type`. */
+export function passStruct(value: object, type: TypeObject): unknown {
+  return koffi.as(value, koffi.pointer(type));
+}
 
 /** Copies a C array of `length` unsigned longs, the type of XIDs, keysyms and cursor pixels. */
 export function decodeLongs(pointer: bigint | null, length: number): number[] {
