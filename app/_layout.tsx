@@ -2,8 +2,11 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { SessionEndToast } from '@/components/navigation/SessionEndToast';
 import { useSessionRoute } from '@/hooks/useSessionRoute';
 import { colors, motion } from '@/theme/tokens';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/errors/ErrorScreen';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -34,6 +37,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="display" />
         </Stack.Protected>
       </Stack>
+      <SessionEndToast />
     </ThemeProvider>
   );
 }

@@ -11,12 +11,6 @@ function getWindowSizeInPixels(): Size {
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }
 
-function syncScreenSize(stores: TabletStores): void {
-  const size = getWindowSizeInPixels();
-  const { screenSize, setScreenSize } = stores.session.getState();
-  if (size.width !== screenSize.width || size.height !== screenSize.height) setScreenSize(size);
-}
-
 /** Owns the stores, and reports the window's size to them. Null until storage has been read. */
 export function useTabletStores(services: TabletServices): TabletStores | null {
   const [stores, setStores] = useState<TabletStores | null>(null);
@@ -29,9 +23,11 @@ export function useTabletStores(services: TabletServices): TabletStores | null {
 
   useEffect(() => {
     if (!stores) return;
+    const syncScreenSize = (): void =>
+      stores.session.getState().setScreenSize(getWindowSizeInPixels());
     // The window may have changed while storage was being read.
-    syncScreenSize(stores);
-    const subscription = Dimensions.addEventListener('change', () => syncScreenSize(stores));
+    syncScreenSize();
+    const subscription = Dimensions.addEventListener('change', syncScreenSize);
     return () => subscription.remove();
   }, [stores]);
 
