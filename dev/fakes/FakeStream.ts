@@ -85,7 +85,7 @@ export class FakeStream {
     this.nextFrameTimeMs += script.isStill ? STILL_FRAME_INTERVAL_MS : 1_000 / fps;
     this.timer = setTimeout(
       () => this.runFrameLoop(),
-      Math.max(1, this.nextFrameTimeMs - performance.now()),
+      Math.max(1, Math.round(this.nextFrameTimeMs - performance.now())),
     );
   }
 

@@ -109,7 +109,7 @@ export class MemoryNetwork {
     return client;
   }
 
-  private openSocket(
+  openSocket(
     endpoint: Endpoint,
     onDatagram: (datagram: Uint8Array, source: Endpoint) => void,
   ): DatagramSocket {

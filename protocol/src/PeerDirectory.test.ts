@@ -75,6 +75,13 @@ describe('PeerDirectory', () => {
     expect(peers[0].addresses).toEqual(['192.168.1.6', '192.168.1.5']);
   });
 
+  it('does not probe a peer again while its probe is pending', async () => {
+    probeAddress.mockReturnValue(new Promise(() => undefined));
+    directory.addService(SERVICE);
+    await vi.advanceTimersByTimeAsync(3 * PROBE_INTERVAL_MS);
+    expect(probeAddress).toHaveBeenCalledOnce();
+  });
+
   it('lists two instances of one id once', () => {
     directory.addService(SERVICE);
     directory.addService({ ...SERVICE, instanceName: 'first (2)' });

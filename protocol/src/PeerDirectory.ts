@@ -39,6 +39,8 @@ interface Entry<Advertisement> {
 /** The list of nearby peers. A sighting is a resolved service or a successful probe. */
 export class PeerDirectory<Advertisement extends { id: string }> {
   private readonly entries = new Map<string, Entry<Advertisement>>();
+  /** A probe can outlast the interval: Android queues connection attempts on two threads. */
+  private readonly peersBeingProbed = new Set<Peer<Advertisement>>();
   private readonly probeTimer = setInterval(() => void this.probePeers(), PROBE_INTERVAL_MS);
 
   constructor(private readonly options: PeerDirectoryOptions<Advertisement>) {}
@@ -66,7 +68,13 @@ export class PeerDirectory<Advertisement extends { id: string }> {
   }
 
   async probePeers(): Promise<void> {
-    await Promise.all([...this.entries].map(([name, entry]) => this.probePeer(name, entry.peer)));
+    const probes = [...this.entries].map(async ([instanceName, { peer }]) => {
+      if (this.peersBeingProbed.has(peer)) return;
+      this.peersBeingProbed.add(peer);
+      await this.probePeer(instanceName, peer);
+      this.peersBeingProbed.delete(peer);
+    });
+    await Promise.all(probes);
   }
 
   close(): void {

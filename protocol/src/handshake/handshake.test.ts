@@ -14,12 +14,15 @@ import {
 } from '../testing/streams';
 import { HANDSHAKE_TIMEOUT_MS } from '../timeouts';
 import { refuseConnection } from './exchange';
-import { computeFingerprint } from './keys';
+import { computeFingerprint, deriveKeyPair } from './keys';
 
 const OTHER_FINGERPRINT = 'ab'.repeat(32);
 
 beforeEach(() => vi.useFakeTimers());
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
 
 describe('a completed handshake', () => {
   it('gives both sides the same six-digit code', async () => {
@@ -71,10 +74,20 @@ describe('a completed handshake', () => {
 
 describe('a relay in the middle', () => {
   it('produces different codes on the two screens', async () => {
-    // The relay copies both ids and names, but has only its own keys.
-    const computerSide = await connectPeers({ tabletIdentity: createTabletIdentity() });
+    // Even with the same ids, names and nonces on both of its connections, it has only its own keys.
+    vi.spyOn(testCrypto, 'getRandomBytes').mockImplementation((byteCount) =>
+      new Uint8Array(byteCount).fill(7),
+    );
+    const relayKeys = { keyPair: deriveKeyPair(new Uint8Array(32).fill(3)) };
+    const computerSide = await connectPeers({
+      computerOptions: {
+        identity: createComputerIdentity({ keyPair: deriveKeyPair(new Uint8Array(32).fill(1)) }),
+      },
+      tabletIdentity: createTabletIdentity(relayKeys),
+    });
     const tabletSide = await connectPeers({
-      computerOptions: { identity: createComputerIdentity() },
+      computerOptions: { identity: createComputerIdentity(relayKeys) },
+      tabletIdentity: createTabletIdentity({ keyPair: deriveKeyPair(new Uint8Array(32).fill(2)) }),
     });
     expect(computerSide.computer.pairingCode).not.toBe(tabletSide.tablet.pairingCode);
   });
