@@ -5,8 +5,10 @@ export const MIN_BITRATE = 500_000;
 
 /** Above the time that a frame of average size needs on a link that just carries the stream. */
 const OVERLOAD_DELAY_MS = 30;
-/** Consecutive late reports span 100 ms or more, which a 75 ms Wi-Fi stall cannot cause. */
-const OVERLOAD_REPORT_COUNT = 3;
+/** The capacity is the highest throughput among this many late reports, about half a second. */
+const MAX_LATE_SAMPLE_COUNT = 10;
+/** One low throughput may span a Wi-Fi stall. The next then shows the link's real rate. */
+const MIN_THROUGHPUT_COUNT = 2;
 /** After an overload the target is this share of the throughput, so that the queue drains. */
 const DECREASE_UTILIZATION = 0.8;
 /** The target rises only to this share of the capacity. The gap to 0.8 prevents oscillation. */
@@ -34,8 +36,8 @@ export class BitrateController {
   addSample(sample: DeliverySample): void {
     const { deliveredFrame, overdueMs } = sample;
     if (Math.max(deliveredFrame?.delayMs ?? 0, overdueMs) > OVERLOAD_DELAY_MS) {
-      this.lateSamples = [...this.lateSamples, sample].slice(-OVERLOAD_REPORT_COUNT);
-      if (this.lateSamples.length === OVERLOAD_REPORT_COUNT) this.decreaseBitrate();
+      this.lateSamples = [...this.lateSamples, sample].slice(-MAX_LATE_SAMPLE_COUNT);
+      this.decreaseBitrate();
     } else {
       this.lateSamples = [];
       if (deliveredFrame) this.increaseBitrate(deliveredFrame.byteCount, deliveredFrame.delayMs);
@@ -43,13 +45,13 @@ export class BitrateController {
   }
 
   private decreaseBitrate(): void {
-    const first = this.lateSamples[0]!;
-    const last = this.lateSamples.at(-1)!;
-    const durationMs = last.arrivalTimeMs - first.arrivalTimeMs;
+    // With little in flight, the throughput shows what the screen needs, not what the link allows.
     const minBacklogBytes = (this.bitrate * OVERLOAD_DELAY_MS) / 8_000;
-    if (durationMs <= 0 || this.lateSamples.some((s) => s.inFlightBytes < minBacklogBytes)) return;
-    const throughput = ((last.receivedByteCount - first.receivedByteCount) * 8_000) / durationMs;
-    this.bitrate = Math.max(MIN_BITRATE, Math.min(this.bitrate, throughput * DECREASE_UTILIZATION));
+    if (this.lateSamples.every(({ inFlightBytes }) => inFlightBytes < minBacklogBytes)) return;
+    const throughputs = listThroughputs(this.lateSamples);
+    if (throughputs.length < MIN_THROUGHPUT_COUNT) return;
+    const sustainableBitrate = Math.max(...throughputs) * DECREASE_UTILIZATION;
+    this.bitrate = Math.max(MIN_BITRATE, Math.min(this.bitrate, sustainableBitrate));
   }
 
   private increaseBitrate(byteCount: number, delayMs: number): void {
@@ -57,4 +59,14 @@ export class BitrateController {
     const limit = Math.min(this.maxBitrate, this.bitrate * MAX_INCREASE_FACTOR);
     this.bitrate = Math.max(this.bitrate, Math.min(limit, minCapacity * INCREASE_UTILIZATION));
   }
+}
+
+/** Returns the bits per second between consecutive samples, where any data arrived. */
+function listThroughputs(samples: DeliverySample[]): number[] {
+  return samples.slice(1).flatMap((sample, previousIndex) => {
+    const previous = samples[previousIndex]!;
+    const byteCount = sample.receivedByteCount - previous.receivedByteCount;
+    const durationMs = sample.lastByteTimeMs - previous.lastByteTimeMs;
+    return durationMs > 0 ? [(byteCount * 8_000) / durationMs] : [];
+  });
 }

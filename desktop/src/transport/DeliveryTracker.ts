@@ -1,9 +1,11 @@
 import type { ReceiverReport } from '@outboard/protocol';
 
+import { WindowedMinimum } from './WindowedMinimum';
+
 /** Bounds memory while no report arrives. Backpressure keeps the usual count near 10. */
 const MAX_IN_FLIGHT_FRAME_COUNT = 256;
-/** The lowest round trip is remembered for one to two of these, so a changed route is learnt. */
-const BASE_ROUND_TRIP_WINDOW_MS = 15_000;
+/** Long enough to hold an idle moment; short enough to follow clock drift and a changed route. */
+const BASELINE_WINDOW_MS = 15_000;
 
 interface SentFrame {
   frameIndex: number;
@@ -11,37 +13,37 @@ interface SentFrame {
   sendTimeMs: number;
 }
 
-/** What one report says about the link. Delays are in excess of the idle link's round trip. */
+/** The link when the tablet wrote a report. Delays are in excess of the idle link's. */
 export interface DeliverySample {
-  /** The newest frame that this report acknowledges for the first time, if any. */
+  /** The newest frame, if this report is the first to acknowledge it. */
   deliveredFrame: { byteCount: number; delayMs: number } | null;
-  /** How long the oldest unacknowledged frame is overdue. */
+  /** The delay so far of the oldest unacknowledged frame. */
   overdueMs: number;
   inFlightBytes: number;
   receivedByteCount: number;
-  arrivalTimeMs: number;
+  lastByteTimeMs: number;
 }
 
-/** Matches receiver reports with sent frames. It uses round trips, so no clock offset matters. */
+/** Matches receiver reports with sent frames. It needs no estimate of the clock offset. */
 export class DeliveryTracker {
   private inFlightFrames: SentFrame[] = [];
-  private window = { startTimeMs: performance.now(), minMs: Infinity, previousMinMs: Infinity };
+  private readonly minRoundTripMs = new WindowedMinimum(BASELINE_WINDOW_MS);
+  /** Includes the constant offset between the two clocks. */
+  private readonly minReportTransitMs = new WindowedMinimum(BASELINE_WINDOW_MS);
 
   /** The round trip of the idle link; 0 until the first report. */
   get baseRoundTripMs(): number {
-    const roundTripMs = Math.min(this.window.minMs, this.window.previousMinMs);
-    return Number.isFinite(roundTripMs) ? roundTripMs : 0;
+    return this.minRoundTripMs.value;
   }
 
   get inFlightBytes(): number {
     return this.inFlightFrames.reduce((sum, { byteCount }) => sum + byteCount, 0);
   }
 
-  /** How much longer than the base round trip the oldest unacknowledged frame has been sent. */
-  getOverdueMs(): number {
+  /** Returns by how much the oldest unacknowledged frame's age exceeds the base round trip. */
+  getOverdueMs(nowMs = performance.now()): number {
     const [oldestFrame] = this.inFlightFrames;
-    if (!oldestFrame) return 0;
-    return Math.max(0, performance.now() - oldestFrame.sendTimeMs - this.baseRoundTripMs);
+    return oldestFrame ? Math.max(0, nowMs - oldestFrame.sendTimeMs - this.baseRoundTripMs) : 0;
   }
 
   recordFrame(frameIndex: number, byteCount: number): void {
@@ -62,27 +64,24 @@ export class DeliveryTracker {
       ({ frameIndex }) => frameIndex > receivedFrameIndex,
     );
 
-    this.recordRoundTrip(report.pingRoundTripMs);
+    // A report that was delayed on its way back must not make the frames look late.
+    const nowMs = performance.now();
+    const undelayedTimeMs = nowMs - this.minReportTransitMs.addValue(nowMs - report.reportTimeMs);
+    this.minRoundTripMs.addValue(report.pingRoundTripMs);
+
     let deliveredFrame: DeliverySample['deliveredFrame'] = null;
     if (frame) {
-      const roundTripMs = Math.max(0, performance.now() - frame.sendTimeMs - report.holdMs);
-      this.recordRoundTrip(roundTripMs);
-      deliveredFrame = { byteCount: frame.byteCount, delayMs: roundTripMs - this.baseRoundTripMs };
+      const holdMs = report.reportTimeMs - report.frameTimeMs;
+      const roundTripMs = Math.max(0, undelayedTimeMs - frame.sendTimeMs - holdMs);
+      const delayMs = this.minRoundTripMs.addValue(roundTripMs);
+      deliveredFrame = { byteCount: frame.byteCount, delayMs };
     }
     return {
       deliveredFrame,
-      overdueMs: this.getOverdueMs(),
+      overdueMs: this.getOverdueMs(undelayedTimeMs),
       inFlightBytes: this.inFlightBytes,
       receivedByteCount: report.receivedByteCount,
-      arrivalTimeMs: report.arrivalTimeMs,
+      lastByteTimeMs: report.lastByteTimeMs,
     };
-  }
-
-  private recordRoundTrip(roundTripMs: number): void {
-    const nowMs = performance.now();
-    if (nowMs - this.window.startTimeMs >= BASE_ROUND_TRIP_WINDOW_MS) {
-      this.window = { startTimeMs: nowMs, minMs: Infinity, previousMinMs: this.window.minMs };
-    }
-    this.window.minMs = Math.min(this.window.minMs, roundTripMs);
   }
 }

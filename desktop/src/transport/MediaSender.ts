@@ -10,6 +10,8 @@ import { type DatagramChannel, RtpSender } from './RtpSender';
 const MAX_REPORTED_OVERDUE_MS = 40;
 /** The same without a report. It allows for the report interval and one retransmitted report. */
 const MAX_UNREPORTED_OVERDUE_MS = 150;
+/** A frame that is overdue by more than this is waiting for repair, not in a queue. */
+const MAX_QUEUE_DELAY_MS = 100;
 /** Frames received but not decoded. Hardware decoders hold up to 3, and a stall releases 5. */
 const MAX_DECODER_BACKLOG_COUNT = 6;
 /** Node buffers TCP writes without limit, so a tablet that stops reading needs this bound. */
@@ -83,7 +85,7 @@ export class MediaSender implements FrameSink {
     const wasCongested = this.isCongested();
     const sample = this.tracker.recordReport(report);
     this.bitrateController.addSample(sample);
-    this.queueDelayMs = sample.overdueMs;
+    this.queueDelayMs = Math.min(sample.overdueMs, MAX_QUEUE_DELAY_MS);
     if (report.receivedFrameIndex !== null) this.counters.delayMs = report.delayMs;
 
     const decoderBacklogCount =

@@ -12,9 +12,7 @@ import { MAX_BURST_BYTES, PacketPacer } from './PacketPacer';
 import { TokenBucket } from './TokenBucket';
 
 /** About one second at 20 Mbps, and at most 2.9 MB. */
-const MAX_HISTORY_PACKET_COUNT = 2_048;
-/** Retransmissions may add this share of the target bitrate, however many NACKs arrive. */
-const RETRANSMISSION_SHARE = 0.5;
+export const MAX_HISTORY_PACKET_COUNT = 2_048;
 /** The delay before each tail probe, once the queue is empty. Together they span 315 ms. */
 const TAIL_PROBE_DELAYS_MS = [5, 10, 20, 40, 80, 160];
 
@@ -43,6 +41,7 @@ interface Packet {
 /** Sends frames as paced RTP packets, and retransmits those that the tablet reports lost. */
 export class RtpSender {
   private readonly pacer: PacketPacer<Packet>;
+  /** However many NACKs arrive, retransmissions add at most the target bitrate. */
   private readonly retransmissionBudget: TokenBucket;
   /** Sent packets by sequence number, oldest first. */
   private readonly history = new Map<number, Packet>();
@@ -55,10 +54,7 @@ export class RtpSender {
     private readonly channel: DatagramChannel,
     private readonly link: LinkEstimate,
   ) {
-    this.retransmissionBudget = new TokenBucket(
-      MAX_BURST_BYTES,
-      () => link.getTargetBitrate() * RETRANSMISSION_SHARE,
-    );
+    this.retransmissionBudget = new TokenBucket(MAX_BURST_BYTES, () => link.getTargetBitrate());
     this.pacer = new PacketPacer(() => link.getTargetBitrate(), {
       onSend: (packet) => this.sendPacket(packet),
       onIdle: () => this.scheduleTailProbe(0),

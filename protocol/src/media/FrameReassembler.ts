@@ -4,6 +4,8 @@ import { MAX_PACKETS_PER_FRAME, type RtpPacket, wrapSequenceNumber } from './rtp
 
 /** A frame that stays missing this long is replaced by a keyframe. */
 export const REPAIR_TIMEOUT_MS = 200;
+/** An incomplete frame is kept this long after its latest packet: a slow link repairs slowly. */
+export const FRAGMENT_TIMEOUT_MS = 1_000;
 /** Above the 24 frames that 120 fps produces within REPAIR_TIMEOUT_MS. */
 export const MAX_PENDING_FRAME_COUNT = 64;
 /** Two frames of the largest size, about 16 MiB. */
@@ -13,7 +15,7 @@ export const MAX_PENDING_FRAGMENT_COUNT = 2 * MAX_PACKETS_PER_FRAME;
  * Joins RTP packets into frames, in any order, and lists the packets to request again.
  *
  * Packets are unauthenticated, so none of them moves lasting state: only `confirmFrame` does,
- * and whatever a forged packet creates expires after REPAIR_TIMEOUT_MS.
+ * and whatever a forged packet creates expires after FRAGMENT_TIMEOUT_MS.
  */
 export class FrameReassembler {
   /** In order of first arrival. An assembled frame stays, so that its duplicates are ignored. */
@@ -66,7 +68,7 @@ export class FrameReassembler {
 
   discardExpiredFrames(nowMs: number): void {
     for (const { frameIndex, arrivalTimeMs } of this.pendingFrames.values()) {
-      if (nowMs - arrivalTimeMs > REPAIR_TIMEOUT_MS) this.discardFrame(frameIndex);
+      if (nowMs - arrivalTimeMs > FRAGMENT_TIMEOUT_MS) this.discardFrame(frameIndex);
     }
   }
 

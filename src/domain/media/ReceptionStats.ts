@@ -12,7 +12,7 @@ interface FrameArrival {
 /** What has arrived and decoded of one stream, for its receiver reports. */
 export class ReceptionStats {
   private receivedByteCount = 0;
-  private arrivalTimeMs = 0;
+  private lastByteTimeMs = 0;
   private newestFrame: FrameArrival | null = null;
   private decodedFrameIndex: number | null = null;
   private hasUnreportedProgress = false;
@@ -25,7 +25,7 @@ export class ReceptionStats {
 
   recordBytes(byteCount: number, nowMs: number): void {
     this.receivedByteCount += byteCount;
-    this.arrivalTimeMs = nowMs;
+    this.lastByteTimeMs = nowMs;
     this.hasUnreportedProgress = true;
   }
 
@@ -41,7 +41,7 @@ export class ReceptionStats {
 
   /** Returns null while the stream is idle. */
   takeReport(nowMs: number, pingRoundTripMs: number): ReceiverReport | null {
-    const isActive = this.hasReceivedData && nowMs - this.arrivalTimeMs < REPORT_IDLE_TIMEOUT_MS;
+    const isActive = this.hasReceivedData && nowMs - this.lastByteTimeMs < REPORT_IDLE_TIMEOUT_MS;
     if (!isActive && !this.hasUnreportedProgress) return null;
     this.hasUnreportedProgress = false;
     return {
@@ -50,10 +50,11 @@ export class ReceptionStats {
       receivedFrameIndex: this.newestFrame?.frameIndex ?? null,
       decodedFrameIndex: this.decodedFrameIndex,
       delayMs: this.newestFrame?.delayMs ?? 0,
-      holdMs: this.newestFrame ? nowMs - this.newestFrame.arrivalTimeMs : 0,
       pingRoundTripMs,
       receivedByteCount: this.receivedByteCount,
-      arrivalTimeMs: this.arrivalTimeMs,
+      lastByteTimeMs: this.lastByteTimeMs,
+      frameTimeMs: this.newestFrame?.arrivalTimeMs ?? 0,
+      reportTimeMs: nowMs,
     };
   }
 }
