@@ -10,6 +10,7 @@ import { readCommands } from './commands';
 import { parseOptions, type TabletOptions } from './options';
 import { printChanges } from './output';
 import { SoftwareDecoder } from './video/SoftwareDecoder';
+import { VideoWindow } from './video/VideoWindow';
 import { writeSnapshot } from './video/writeSnapshot';
 
 const SNAPSHOT_INTERVAL_MS = 1_000;
@@ -45,7 +46,8 @@ function writeSnapshots(decoder: SoftwareDecoder, path: string): void {
 
 async function runTablet(options: TabletOptions): Promise<void> {
   const host = options.host ?? (options.advertise ? '0.0.0.0' : '127.0.0.1');
-  const videoDecoder = new SoftwareDecoder();
+  const window = options.showWindow && new VideoWindow(process.env.DISPLAY ?? '');
+  const videoDecoder = new SoftwareDecoder((picture) => window?.drawPicture(picture));
   const services = createNodeServices({
     host,
     port: options.port,
