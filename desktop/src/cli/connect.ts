@@ -6,6 +6,7 @@ import { resolveAddress } from '../network/address';
 import { Session, type SessionRequest } from '../session/Session';
 import { type ComputerOptions, createSessionContext } from '../session/sessionContext';
 import { openStorage } from '../storage/openStorage';
+import { ChangeLog } from './ChangeLog';
 import type { Terminal } from './terminal';
 import { describePlatformProblem, describeSession, describeStorageProblem } from './terminalText';
 
@@ -42,13 +43,10 @@ export async function runConnect(options: ConnectOptions, terminal: Terminal): P
     terminal.printError(describePlatformProblem('accessibility-denied'));
   }
 
-  const printedLines = { session: '', storageProblems: new Set<string>() };
-  function printStorageProblems(): void {
-    for (const line of storage.listProblems().map(describeStorageProblem)) {
-      if (!printedLines.storageProblems.has(line)) terminal.printError(line);
-      printedLines.storageProblems.add(line);
-    }
-  }
+  const sessionLog = new ChangeLog(terminal.print);
+  const problemLog = new ChangeLog(terminal.printError);
+  const printStorageProblems = (): void =>
+    problemLog.update(storage.listProblems().map(describeStorageProblem));
 
   const questionController = new AbortController();
   let hasAsked = false;
@@ -61,10 +59,9 @@ export async function runConnect(options: ConnectOptions, terminal: Terminal): P
   };
   const session = new Session(createSessionContext(options, storage), request, (state) => {
     const { status } = state;
-    const line = describeSession(state);
-    const isProgress = status.phase !== 'connecting' && status.phase !== 'ended';
-    if (isProgress && line !== printedLines.session) terminal.print(line);
-    printedLines.session = line;
+    if (status.phase !== 'connecting' && status.phase !== 'ended') {
+      sessionLog.update([describeSession(state)]);
+    }
     printStorageProblems();
     hasStreamed ||= status.phase === 'streaming';
     if (status.phase === 'pairing' && status.prompt.needsAnswer && !hasAsked) {

@@ -4,6 +4,9 @@ import type { Prompt, SessionEnd, SessionState } from '../session/sessionState';
 import type { StorageProblem } from '../storage/formats';
 import { en } from '../text/en';
 
+export const NO_TABLETS_ADVICE =
+  'Open Outboard on the tablet and join both devices to the same network. Guest networks, VPNs and firewalls often hide it.';
+
 const CODEC_LABELS = { h264: 'H.264', h265: 'H.265' };
 
 export function describePlatformProblem(problem: PlatformProblem): string {
@@ -37,6 +40,7 @@ function describePrompt(prompt: Prompt, tabletName: string): string {
     );
   }
   if (prompt.pairingCode) lines.push(`Pairing code for ${tabletName}: ${prompt.pairingCode}`);
+  if (!prompt.needsAnswer) lines.push('Waiting for the tablet to accept…');
   return lines.join('\n');
 }
 

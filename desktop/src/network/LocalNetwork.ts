@@ -59,9 +59,9 @@ export class LocalNetwork {
   }
 
   /** Connects and closes. Resolves to whether the connection opened. */
-  async probe(endpoint: Endpoint, signal?: AbortSignal): Promise<boolean> {
+  async probe(endpoint: Endpoint): Promise<boolean> {
     try {
-      const stream = await this.dial([endpoint], { timeoutMs: PROBE_TIMEOUT_MS, signal });
+      const stream = await this.dial([endpoint], { timeoutMs: PROBE_TIMEOUT_MS });
       stream.close();
       return true;
     } catch {

@@ -1,3 +1,6 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+
 import type { ResolvedService, TxtRecord } from '@outboard/protocol';
 import Bonjour from 'bonjour-service';
 
@@ -6,6 +9,7 @@ import Bonjour from 'bonjour-service';
  * arrives alone. A new browser at this interval finds both.
  */
 const BROWSE_INTERVAL_MS = 5_000;
+const MDNS_PORT = 5_353;
 
 export interface MdnsAdvertisement {
   instanceName: string;
@@ -39,6 +43,16 @@ function toResolvedService(service: Bonjour.Service): ResolvedService {
     port,
     txt,
   };
+}
+
+/** Rejects if another program holds the port exclusively. bonjour-service would crash on that. */
+export async function checkMdnsPort(): Promise<void> {
+  const socket = createSocket({ type: 'udp4', reuseAddr: true });
+  try {
+    await once(socket.bind(MDNS_PORT), 'listening');
+  } finally {
+    socket.close();
+  }
 }
 
 export function createBonjourMdns(): Mdns {

@@ -163,8 +163,9 @@ export class StreamController {
       this.codecs = this.codecs.filter((codec) => codec !== failedCodec?.codec);
       this.requestRestart();
     } else if (isTransient && !end.problem && this.retryCount < MAX_CAPTURE_RETRY_COUNT) {
+      const delayMs = this.retryCount === 0 ? 0 : CAPTURE_RETRY_INTERVAL_MS;
       this.retryCount += 1;
-      this.retryTimer = setTimeout(() => this.requestRestart(), CAPTURE_RETRY_INTERVAL_MS);
+      this.retryTimer = setTimeout(() => this.requestRestart(), delayMs);
     } else {
       this.options.onFailure(end);
     }

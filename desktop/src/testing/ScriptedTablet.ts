@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   computeFingerprint,
+  encodeRecord,
   encodeTabletTxt,
   generateKeyPair,
   getInstanceName,
@@ -10,11 +11,11 @@ import {
   refuseConnection,
   respondToHandshake,
   START_RECORD,
-  encodeRecord,
 } from '@outboard/protocol';
 
 import { connectTcp, listenTcp } from '../network/tcp';
 import { nodeCrypto } from '../nodeCrypto';
+import { waitUntil } from './time';
 
 export const NATIVE_SIZE = { width: 320, height: 240 };
 export const HALF_SIZE = { width: 160, height: 120 };
@@ -70,6 +71,24 @@ class ScriptedConnection {
 
   send(message) {
     this.handshake.connection.send(message);
+  }
+
+  /** Resolves once the companion has handled every message sent so far. */
+  async flush() {
+    const tabletTimeMs = this.messages.length + 1;
+    this.send({ type: 'ping', tabletTimeMs });
+    await waitUntil(() =>
+      this.listMessages('pong').some((pong) => pong.tabletTimeMs === tabletTimeMs),
+    );
+  }
+
+  /** Resolves to the answer at `index`, once it has arrived. */
+  waitForAnswer(index, options) {
+    return waitUntil(() => this.answers[index], options);
+  }
+
+  waitForEnd(options) {
+    return waitUntil(() => this.endReason, options);
   }
 
   accept() {
