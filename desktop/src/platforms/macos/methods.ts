@@ -1,0 +1,82 @@
+const ID = 'void *';
+
+/** The Objective-C methods that Outboard calls: the result type, then the parameter types. */
+export const METHODS = {
+  // Foundation
+  alloc: [ID],
+  init: [ID],
+  new: [ID],
+  retain: [ID],
+  release: ['void'],
+  autorelease: [ID],
+  'stringWithUTF8String:': [ID, 'str'],
+  UTF8String: ['str'],
+  'numberWithBool:': [ID, 'bool'],
+  unsignedIntValue: ['uint32'],
+  array: [ID],
+  'arrayWithObject:': [ID, ID],
+  count: ['size_t'],
+  'objectAtIndex:': [ID, 'size_t'],
+  'dictionaryWithObject:forKey:': [ID, ID, ID],
+  'objectForKey:': [ID, ID],
+  bytes: ['void *'],
+  code: ['intptr_t'],
+  localizedDescription: [ID],
+  distantPast: [ID],
+  processInfo: [ID],
+  'beginActivityWithOptions:reason:': [ID, 'uint64', ID],
+
+  // AppKit
+  sharedApplication: [ID],
+  'setActivationPolicy:': ['bool', 'intptr_t'],
+  'nextEventMatchingMask:untilDate:inMode:dequeue:': [ID, 'uint64', ID, ID, 'bool'],
+  'sendEvent:': ['void', ID],
+  doubleClickInterval: ['double'],
+  screens: [ID],
+  deviceDescription: [ID],
+  localizedName: [ID],
+
+  // ScreenCaptureKit
+  'getShareableContentExcludingDesktopWindows:onScreenWindowsOnly:completionHandler:': [
+    'void',
+    'bool',
+    'bool',
+    ID,
+  ],
+  displays: [ID],
+  displayID: ['uint32'],
+  'initWithDisplay:excludingWindows:': [ID, ID, ID],
+  'setWidth:': ['void', 'size_t'],
+  'setHeight:': ['void', 'size_t'],
+  'setMinimumFrameInterval:': ['void', 'CMTime'],
+  'setPixelFormat:': ['void', 'uint32'],
+  'setColorMatrix:': ['void', ID],
+  'setColorSpaceName:': ['void', ID],
+  'setShowsCursor:': ['void', 'bool'],
+  'setQueueDepth:': ['void', 'intptr_t'],
+  'initWithFilter:configuration:delegate:': [ID, ID, ID, ID],
+  'addStreamOutput:type:sampleHandlerQueue:error:': ['bool', ID, 'intptr_t', ID, 'void *'],
+  'startCaptureWithCompletionHandler:': ['void', ID],
+  'stopCaptureWithCompletionHandler:': ['void', ID],
+
+  // CGVirtualDisplay, which is private. These follow Chromium's virtual_display_util_mac.mm.
+  'setName:': ['void', ID],
+  'setQueue:': ['void', ID],
+  'setVendorID:': ['void', 'uint32'],
+  'setProductID:': ['void', 'uint32'],
+  'setSerialNum:': ['void', 'uint32'],
+  'setMaxPixelsWide:': ['void', 'uint32'],
+  'setMaxPixelsHigh:': ['void', 'uint32'],
+  'setSizeInMillimeters:': ['void', 'CGSize'],
+  'setRedPrimary:': ['void', 'CGPoint'],
+  'setGreenPrimary:': ['void', 'CGPoint'],
+  'setBluePrimary:': ['void', 'CGPoint'],
+  'setWhitePoint:': ['void', 'CGPoint'],
+  'initWithDescriptor:': [ID, ID],
+  'initWithWidth:height:refreshRate:': [ID, 'uint32', 'uint32', 'double'],
+  'setHiDPI:': ['void', 'uint32'],
+  'setModes:': ['void', ID],
+  'applySettings:': ['bool', ID],
+} as const;
+
+export type Selector = keyof typeof METHODS;
