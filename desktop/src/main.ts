@@ -92,7 +92,6 @@ async function handleRunDiagnostics(): Promise<void> {
   const options = {
     network: new LocalNetwork(),
     dataDirectory: getDataDirectory(),
-    listenHost: ALL_INTERFACES,
   };
   process.exitCode = await withPlatform((platform) => {
     const encoderCandidates = listEncoderCandidates(platform.os);

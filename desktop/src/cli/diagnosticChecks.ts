@@ -1,7 +1,6 @@
-import { DEFAULT_COMPUTER_PORT, SessionError, type Size } from '@outboard/protocol';
+import { SessionError, type Size } from '@outboard/protocol';
 
 import { type EncoderCandidate, probeEncoder } from '../media/encoders';
-import { listenTcp } from '../network/tcp';
 import type { Display, Platform } from '../platforms/platform';
 import { toSessionEnd } from '../session/sessionEnd';
 import { openStorage } from '../storage/openStorage';
@@ -127,23 +126,12 @@ export function checkVirtualDisplay(platform: Platform): Promise<CheckResult> {
   });
 }
 
-export async function* checkNetwork(
-  options: BrowseOptions & { listenHost: string },
-): AsyncGenerator<CheckResult> {
-  const { network, listenHost } = options;
+export async function* checkNetwork(options: BrowseOptions): AsyncGenerator<CheckResult> {
+  const { network } = options;
   yield await runCheck('Network', async () => {
     const addresses = network.listAddresses();
     if (addresses.length === 0) throw new Error('Join the Wi-Fi or wired network of the tablet.');
     return addresses.join(', ');
-  });
-  yield await runCheck('Control port', async () => {
-    const listener = await listenTcp(listenHost, DEFAULT_COMPUTER_PORT, (stream) =>
-      stream.close(),
-    ).catch(() => null);
-    listener?.close();
-    return listener
-      ? `${DEFAULT_COMPUTER_PORT} is free`
-      : `${DEFAULT_COMPUTER_PORT} is in use, so a new companion takes another`;
   });
 
   const tablets = await findTablets(options);

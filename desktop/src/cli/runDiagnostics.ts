@@ -18,7 +18,6 @@ export interface DiagnosticsOptions extends BrowseOptions {
   platform: Platform;
   encoderCandidates: EncoderCandidate[];
   dataDirectory: string;
-  listenHost: string;
 }
 
 async function* runChecks(options: DiagnosticsOptions): AsyncGenerator<CheckResult> {
