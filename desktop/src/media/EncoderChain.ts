@@ -42,6 +42,10 @@ export class EncoderChain {
     return this.encoder.hasPendingOutput;
   }
 
+  get isOutputSharp(): boolean {
+    return this.encoder.isOutputSharp;
+  }
+
   /** Rejects with a SessionError when no candidate is left. A new encoder begins with a keyframe. */
   async encodeFrame(
     picture: Frame,

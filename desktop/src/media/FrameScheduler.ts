@@ -21,7 +21,7 @@ export interface FrameResult {
   /** The encoder holds a frame that only more input releases. */
   hasPendingOutput: boolean;
   /** Encoding this picture again would not sharpen it. */
-  isRefined: boolean;
+  isSharp: boolean;
 }
 
 export interface FrameSchedulerOptions {
@@ -143,7 +143,8 @@ export class FrameScheduler {
       this.lastChangeTimeMs = timeMs;
       this.remainingRefinementCount = MAX_REFINEMENT_FRAME_COUNT;
     } else {
-      this.remainingRefinementCount = result.isRefined ? 0 : this.remainingRefinementCount - 1;
+      this.remainingRefinementCount -= 1;
     }
+    if (result.isSharp) this.remainingRefinementCount = 0;
   }
 }

@@ -4,6 +4,7 @@ import {
   AV_LOG_FATAL,
   AV_PICTURE_TYPE_I,
   AV_PICTURE_TYPE_NONE,
+  AV_PKT_DATA_QUALITY_STATS,
   AVERROR_EAGAIN,
   FF_THREAD_SLICE,
   type FFEncoderCodec,
@@ -14,6 +15,7 @@ import type { EncoderCandidate } from './encoderCandidates';
 import { THREAD_COUNT, VIDEO_COLOR_TAGS } from './ffmpeg';
 import type { EncodedFrame } from './frameSink';
 import { FrameUploader } from './FrameUploader';
+import { declareZeroReordering } from './h264/declareZeroReordering';
 
 /** The largest that every encoder stores (Quick Sync has 16 bits): 18 minutes at 60 fps. */
 const HARDWARE_GOP_SIZE = 65_535;
@@ -23,6 +25,10 @@ const SOFTWARE_GOP_SIZE = 2 ** 30;
 const RATE_BUFFER_MS = 67;
 /** An encoder that has taken this many frames without output counts as failed. */
 const MAX_PENDING_FRAME_COUNT = 12;
+/** At this quantizer, text has a luma PSNR of about 50 dB. */
+const SHARP_QUANTIZER = 14;
+/** FFmpeg reports a quantizer multiplied by this. */
+const FF_QP2LAMBDA = 118;
 
 export interface EncoderSettings {
   size: Size;
@@ -35,6 +41,8 @@ export type FrameInfo = Omit<EncodedFrame, 'data'>;
 
 /** One open FFmpeg encoder. Calls must not overlap. */
 export class VideoEncoder {
+  /** The last output needs no refinement. Always false if the encoder reports no quantizer. */
+  isOutputSharp = false;
   private readonly context = new CodecContext();
   private readonly packet = new Packet();
   private uploader: FrameUploader | undefined;
@@ -58,7 +66,7 @@ export class VideoEncoder {
   }
 
   get bitrate(): number {
-    return Number(this.context.bitRate);
+    return Number(this.context.rcMaxRate);
   }
 
   /** True while the encoder holds a frame that the tablet needs, which only more input releases. */
@@ -68,8 +76,10 @@ export class VideoEncoder {
 
   /** Once the encoder is open, this has an effect only if `candidate.supportsBitrateChange`. */
   setBitrate(bitrate: number): void {
-    this.context.bitRate = BigInt(Math.round(bitrate));
-    this.context.rcMaxRate = this.context.bitRate;
+    this.context.rcMaxRate = BigInt(Math.round(bitrate));
+    // An average equal to the maximum selects a constant bitrate, which Quick Sync and VA-API
+    // reach by padding. x264 never pads, and follows a change only in that mode.
+    this.context.bitRate = this.context.rcMaxRate - (this.candidate.isHardware ? 1000n : 0n);
     this.context.rcBufferSize = Math.round((bitrate * RATE_BUFFER_MS) / 1000);
   }
 
@@ -136,6 +146,8 @@ export class VideoEncoder {
 
   private takePacket(): EncodedFrame {
     const { data, pts, isKeyframe } = this.packet;
+    const quality = this.packet.getSideData(AV_PKT_DATA_QUALITY_STATS)?.readUInt32LE(0);
+    this.isOutputSharp = quality !== undefined && quality <= SHARP_QUANTIZER * FF_QP2LAMBDA;
     this.packet.unref();
     // A real-time encoder may drop frames, so the packet can answer several pending ones.
     const answeredCount = Math.max(
@@ -146,7 +158,7 @@ export class VideoEncoder {
     const frameInfo = answeredFrames.at(-1);
     if (!data || !frameInfo) throw new Error(`empty or unexpected packet with pts ${pts}`);
     return {
-      data,
+      data: isKeyframe && this.candidate.codec === 'h264' ? declareZeroReordering(data) : data,
       captureTimeMs: frameInfo.captureTimeMs,
       isKeyframe,
       isUnchanged: answeredFrames.every((frame) => frame.isUnchanged),

@@ -7,9 +7,6 @@ import { FrameConverter } from './FrameConverter';
 import { type FrameRequest, type FrameResult, FrameScheduler } from './FrameScheduler';
 import type { FrameSink } from './frameSink';
 
-/** A frame of an unchanged picture that is this small carries no new detail. */
-const REFINED_BYTES_PER_PIXEL = 1 / 4000;
-
 export interface VideoPipelineOptions {
   platform: Pick<Platform, 'openCapture'>;
   display: Display;
@@ -123,7 +120,7 @@ class CapturePipeline implements VideoPipeline {
   }
 
   private async produceFrame(request: FrameRequest): Promise<FrameResult | null> {
-    const { sink, size } = this.options;
+    const { sink } = this.options;
     const captured = request.hasChange ? await this.capture?.readFrame() : undefined;
     const isChanged = captured ? await this.converter.convertFrame(captured) : false;
     if (!isChanged && !request.isRequired) return null;
@@ -141,11 +138,7 @@ class CapturePipeline implements VideoPipeline {
     for (const frame of frames) {
       if (!this.scheduler.isStopped) sink.sendFrame(frame);
     }
-    const refinedByteCount = size.width * size.height * REFINED_BYTES_PER_PIXEL;
-    return {
-      isChanged,
-      hasPendingOutput: this.chain.hasPendingOutput,
-      isRefined: frames.some((frame) => frame.isUnchanged && frame.data.length <= refinedByteCount),
-    };
+    const { hasPendingOutput, isOutputSharp } = this.chain;
+    return { isChanged, hasPendingOutput, isSharp: isOutputSharp };
   }
 }
