@@ -4,6 +4,7 @@ import type { Point, Rectangle } from '@outboard/protocol';
 import type { X11Server } from './x11Server';
 
 const MODIFIER_MASKS = { shift: 1, capsLock: 2, control: 4, alt: 8, meta: 64 };
+const LAYOUT_INDEX_SHIFT = 13;
 
 export interface ButtonEvent {
   /** 1 is left, 3 is right, and 4 to 7 scroll up, down, left and right. */
@@ -19,6 +20,8 @@ export interface KeyEvent {
   isPressed: boolean;
   /** Those active before the event, named as in MODIFIER_MASKS. */
   modifiers: string[];
+  /** The active XKB group. */
+  layoutIndex: number;
   /** What a text field would insert. */
   text: string;
 }
@@ -79,6 +82,7 @@ function parseKeyEvents(log: string): KeyEvent[] {
       modifiers: Object.entries(MODIFIER_MASKS)
         .filter(([, mask]) => Number(state) & mask)
         .map(([name]) => name),
+      layoutIndex: Number(state) >> LAYOUT_INDEX_SHIFT,
       text: Buffer.from(textHex.replaceAll(' ', ''), 'hex').toString(),
     };
   });
