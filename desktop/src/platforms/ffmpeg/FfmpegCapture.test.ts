@@ -5,7 +5,7 @@ import { FfmpegCapture } from './FfmpegCapture';
 import { openDeviceSource } from './openDeviceSource';
 import { openFilterSource } from './openFilterSource';
 
-/** Yields a grey level for each number and no frame for each null, then fails. */
+/** Yields a grey level for a number, one white row for `{ row }` and no frame for null, then fails. */
 function createScriptedSource(levels) {
   return {
     close: vi.fn(async () => {}),
@@ -16,7 +16,8 @@ function createScriptedSource(levels) {
       if (level === null) return false;
       Object.assign(frame, { width: 16, height: 16, format: AV_PIX_FMT_GRAY8 });
       frame.getBuffer();
-      frame.data[0].fill(level);
+      frame.data[0].fill(level.row === undefined ? level : 0);
+      if (level.row !== undefined) frame.data[0][level.row * frame.linesize[0]] = 255;
       return true;
     },
   };
@@ -43,6 +44,30 @@ describe('FfmpegCapture', () => {
     const { onChange } = await captureUntilError(createScriptedSource([1, 1, 1, 2, 2]));
 
     expect(onChange).toHaveBeenCalledTimes(2);
+  });
+
+  test('reports the whole first frame as changed', async () => {
+    const { capture } = await captureUntilError(createScriptedSource([1]));
+
+    expect((await capture.readFrame()).changedRegion).toEqual({
+      x: 0,
+      y: 0,
+      width: 16,
+      height: 16,
+    });
+  });
+
+  test('reports the rows of every change since the last read', async () => {
+    let firstRead;
+    let capture;
+    await new Promise((onError) => {
+      const onChange = () => (firstRead ??= capture.readFrame());
+      const source = createScriptedSource([0, { row: 3 }, 0, { row: 9 }]);
+      capture = new FfmpegCapture(source, { onChange, onError });
+    });
+
+    expect((await capture.readFrame()).changedRegion).toEqual({ x: 0, y: 3, width: 16, height: 7 });
+    await capture.close();
   });
 
   test('keeps reading after the source was silent', async () => {
@@ -89,7 +114,7 @@ describe.each([
   });
 
   test('delivers every frame of a moving picture', async () => {
-    const source = await openSource('testsrc2=size=64x64:rate=10:duration=1');
+    const source = await openSource('testsrc2=size=64x64:rate=10:duration=1,format=bgra');
 
     expect((await captureUntilError(source)).onChange).toHaveBeenCalledTimes(10);
   });

@@ -1,10 +1,10 @@
 import { Frame } from 'node-av/lib';
 
-import { getPlanes } from '../../media/ffmpeg';
 import type { Capture, CapturedFrame, CaptureOptions } from '../platform';
+import { findChangedRows, type RowRange } from './findChangedRows';
 
 export interface FrameSource {
-  /** Fills `frame`, or resolves to false when no frame arrived within about a second. */
+  /** Fills `frame` with packed pixels, or resolves to false after about a second without any. */
   receiveFrame(frame: Frame): Promise<boolean>;
   /** Must not be called while `receiveFrame` is pending. */
   close(): Promise<void>;
@@ -18,6 +18,8 @@ export class FfmpegCapture implements Capture {
   /** A second reference for the caller, which stays valid while `newestFrame` is replaced. */
   private readonly returnedFrame = allocateEmptyFrame();
   private captureTimeMs: number | undefined;
+  /** Covers every change since the last `readFrame`. */
+  private unreadRows: RowRange | undefined;
   private isClosed = false;
   private readonly stopped: Promise<void>;
 
@@ -33,7 +35,13 @@ export class FfmpegCapture implements Capture {
       throw new Error('readFrame was called before onChange or after close');
     }
     replaceReference(this.returnedFrame, this.newestFrame);
-    return { frame: this.returnedFrame, captureTimeMs: this.captureTimeMs };
+    const { start, end } = this.unreadRows ?? { start: 0, end: 0 };
+    this.unreadRows = undefined;
+    return {
+      frame: this.returnedFrame,
+      captureTimeMs: this.captureTimeMs,
+      changedRegion: { x: 0, y: start, width: this.returnedFrame.width, height: end - start },
+    };
   }
 
   async close(): Promise<void> {
@@ -61,7 +69,10 @@ export class FfmpegCapture implements Capture {
   private acceptFrame(frame: Frame): void {
     const receiveTimeMs = performance.now();
     if (this.isClosed) return;
-    if (this.captureTimeMs !== undefined && isSamePicture(frame, this.newestFrame)) return;
+    const rows = findChangedRows(frame, this.newestFrame);
+    if (!rows) return;
+    const { start, end } = this.unreadRows ?? rows;
+    this.unreadRows = { start: Math.min(start, rows.start), end: Math.max(end, rows.end) };
     replaceReference(this.newestFrame, frame);
     this.captureTimeMs = receiveTimeMs;
     this.listeners.onChange();
@@ -77,9 +88,4 @@ function allocateEmptyFrame(): Frame {
 function replaceReference(destination: Frame, source: Frame): void {
   destination.unref();
   destination.ref(source);
-}
-
-function isSamePicture(first: Frame, second: Frame): boolean {
-  const secondPlanes = getPlanes(second);
-  return getPlanes(first).every((plane, index) => secondPlanes[index]?.equals(plane));
 }
