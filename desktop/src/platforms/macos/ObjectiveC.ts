@@ -96,6 +96,7 @@ export class ObjectiveC {
   defineClass(className: string, methods: MethodImplementation[]): void {
     const { runtime } = this;
     const newClass = runtime.allocateClass(runtime.getClass('NSObject'), className, 0);
+    if (!newClass) throw new Error(`Class ${className} is already defined`);
     for (const { selector, encoding, parameterTypes, run } of methods) {
       const prototype = koffi.proto('void', ['void *', 'void *', ...parameterTypes]);
       const implementation = koffi.register(

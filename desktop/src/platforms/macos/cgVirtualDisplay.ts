@@ -68,7 +68,7 @@ export function publishMode({ objc }: Macos, display: Pointer, mode: DisplayMode
     });
     return objc.sendMessage(display, 'applySettings:', settings);
   });
-  if (!isApplied) {
+  if (!isApplied || objc.sendMessage(display, 'displayID') === 0) {
     throw new PlatformError('virtual-display-unsupported', `macOS refused ${width}x${height}`);
   }
 }

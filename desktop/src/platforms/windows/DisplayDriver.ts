@@ -56,8 +56,15 @@ export class DisplayDriver {
 
   /** The driver reads its settings only when its device starts, so this asks to restart it. */
   async applySettings(xml: string): Promise<void> {
-    await mkdir(dirname(this.settingsPath), { recursive: true });
-    await writeFileAtomic(this.settingsPath, xml);
+    try {
+      await mkdir(dirname(this.settingsPath), { recursive: true });
+      await writeFileAtomic(this.settingsPath, xml);
+    } catch (cause) {
+      throw new Error(
+        `${this.settingsPath} cannot be written. Change it in Virtual Driver Control instead.`,
+        { cause },
+      );
+    }
     try {
       const commandArguments = ['-NoProfile', '-NonInteractive', '-Command', RESTART_SCRIPT];
       await promisify(execFile)('powershell.exe', commandArguments, { windowsHide: true });

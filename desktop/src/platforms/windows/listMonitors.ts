@@ -1,6 +1,5 @@
 import koffi from 'koffi';
 
-import type { Pointer } from '../ffi';
 import type { Display } from '../platform';
 import { getTargetName, QDC_ONLY_ACTIVE_PATHS, queryDisplayConfig } from './displayConfig';
 import type { MonitorInfo } from './structs';
@@ -11,7 +10,7 @@ const MONITORINFOF_PRIMARY = 0x1;
 
 export interface Monitor {
   /** An HMONITOR. It can change with any display reconfiguration. */
-  handle: Pointer;
+  handle: bigint;
   display: Display;
 }
 

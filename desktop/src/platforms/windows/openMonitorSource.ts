@@ -5,9 +5,11 @@ import type { Monitor } from './listMonitors';
 
 /** Uses Windows.Graphics.Capture, or the slower GDI where that cannot start, as without a GPU. */
 export async function openMonitorSource(monitor: Monitor, fps: number): Promise<FrameSource> {
+  // FFmpeg parses numbers as doubles, and only the low 32 bits of a handle are significant.
+  const handle = BigInt.asUintN(32, monitor.handle);
   try {
     // A limit of `fps` itself would drop each frame that comes slightly early.
-    const options = `hmonitor=${monitor.handle}:capture_cursor=1:max_framerate=${2 * fps}`;
+    const options = `hmonitor=${handle}:capture_cursor=1:max_framerate=${2 * fps}`;
     return await openFilterSource(`gfxcapture=${options},hwdownload,format=bgra`);
   } catch {
     const { x, y, width, height } = monitor.display.bounds;

@@ -2,6 +2,7 @@ import type { Point, Size } from '@outboard/protocol';
 import koffi from 'koffi';
 
 // Win32 structs under their documented names. LONG is int32 and enumerations are uint32.
+// koffi sets the members that an object omits to zero.
 
 koffi.struct('POINT', { x: 'int32', y: 'int32' });
 koffi.struct('RECT', { left: 'int32', top: 'int32', right: 'int32', bottom: 'int32' });
