@@ -42,7 +42,7 @@ async function findEncoders(platform: Platform): Promise<EncoderCandidate[]> {
 async function serveCompanion(onListening: (url: string) => Promise<void>): Promise<void> {
   const { buildPage } = await import('./control/buildPage');
   const [pageDirectory, { runCompanion }] = await Promise.all([
-    buildPage(),
+    buildPage(() => terminal.print('Building the control page…')),
     import('./cli/runCompanion'),
   ]);
   const options = {

@@ -5,10 +5,10 @@ import { X264 } from '../media/encoderCandidates';
 import { PlatformError } from '../platforms/platform';
 import { FakePlatform } from '../testing/FakePlatform';
 import { createTemporaryDirectory, createTerminal, startTablet } from '../testing/fixtures';
-import { useFakeClock, waitUntil } from '../testing/time';
+import { installFakeClock, waitUntil } from '../testing/time';
 import { runConnect } from './connect';
 
-beforeEach(useFakeClock);
+beforeEach(installFakeClock);
 afterEach(() => void vi.useRealTimers());
 
 async function startCommand({ input, ...options } = {}) {

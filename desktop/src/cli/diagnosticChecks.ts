@@ -87,7 +87,7 @@ export async function* checkEncoders(candidates: EncoderCandidate[]): AsyncGener
       return candidate.isHardware ? 'hardware' : 'software';
     });
     yield result.status === 'failed' && candidate.isHardware
-      ? { ...result, status: 'absent' }
+      ? { ...result, status: 'absent', detail: `not available (${result.detail})` }
       : result;
   }
 }

@@ -16,7 +16,7 @@ import { runCompanion } from './runCompanion';
 vi.mock('open', () => ({ default: vi.fn(async () => undefined) }));
 beforeEach(() => void open.mockClear());
 
-async function launchCompanion(dataDirectory, { shouldOpenPage = true } = {}) {
+async function launchCompanion(dataDirectory, { shouldOpenPage = true, beforeRun } = {}) {
   const terminal = createTerminal();
   const options = {
     platform: new FakePlatform(),
@@ -27,7 +27,10 @@ async function launchCompanion(dataDirectory, { shouldOpenPage = true } = {}) {
     listenHost: '127.0.0.1',
     controlPort: 0,
   };
-  const run = (onListening) => runCompanion({ ...options, onListening }, terminal);
+  async function run(onListening) {
+    await beforeRun?.();
+    await runCompanion({ ...options, onListening }, terminal);
+  }
   const exited = launchOnce({ dataDirectory, shouldOpenPage, run }, terminal);
   onTestFinished(() => {
     terminal.requestExit?.();
@@ -70,6 +73,19 @@ it('opens the running companion on a second launch', async () => {
 
   expect(second.terminal.lines).toEqual([`Outboard is already running: ${first.url}`]);
   expect(open).toHaveBeenCalledOnce();
+});
+
+it('waits for a companion that is still starting', async () => {
+  const dataDirectory = await createTemporaryDirectory();
+  let secondLaunch;
+
+  const first = await launchCompanion(dataDirectory, {
+    beforeRun: () => void (secondLaunch = launchCompanion(dataDirectory)),
+  });
+
+  expect((await secondLaunch).terminal.lines).toEqual([
+    `Outboard is already running: ${first.url}`,
+  ]);
 });
 
 it('starts anew when the recorded companion no longer accepts its token', async () => {

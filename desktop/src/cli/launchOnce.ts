@@ -23,10 +23,16 @@ export async function launchOnce(options: LaunchOptions, terminal: Terminal): Pr
     return openPage();
   }
 
-  await options.run(async (url) => {
-    await instance.register(url).catch((error) => terminal.printError(describeError(error)));
-    terminal.print(`Outboard is running: ${url}`);
-    await openPage();
-  });
-  await instance.unregister();
+  // The companion still works in a data directory that cannot be written.
+  const printError = (error: unknown): void => terminal.printError(describeError(error));
+  await instance.registerStartup().catch(printError);
+  try {
+    await options.run(async (url) => {
+      await instance.register(url).catch(printError);
+      terminal.print(`Outboard is running: ${url}`);
+      await openPage();
+    });
+  } finally {
+    await instance.unregister().catch(printError);
+  }
 }

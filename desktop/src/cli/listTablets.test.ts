@@ -2,10 +2,10 @@ import { LocalNetwork } from '../network/LocalNetwork';
 import { openStorage } from '../storage/openStorage';
 import { FakeMdns } from '../testing/FakeMdns';
 import { createTemporaryDirectory, createTerminal, startTablet } from '../testing/fixtures';
-import { useFakeClock } from '../testing/time';
+import { installFakeClock } from '../testing/time';
 import { BROWSE_DURATION_MS, runListTablets } from './listTablets';
 
-beforeEach(useFakeClock);
+beforeEach(installFakeClock);
 afterEach(() => void vi.useRealTimers());
 
 async function listTablets(tablets, dataDirectory) {

@@ -5,13 +5,13 @@ import { FakeMdns } from '../testing/FakeMdns';
 import { FakeNetworkSystem } from '../testing/FakeNetworkSystem';
 import { FakePlatform } from '../testing/FakePlatform';
 import { createTemporaryDirectory, createTerminal, startTablet } from '../testing/fixtures';
-import { useFakeClock, waitUntil } from '../testing/time';
+import { installFakeClock, waitUntil } from '../testing/time';
 import { runDiagnostics } from './runDiagnostics';
 
 let platform, mdns, networkSystem;
 
 beforeEach(() => {
-  useFakeClock();
+  installFakeClock();
   [platform, mdns, networkSystem] = [new FakePlatform(), new FakeMdns(), new FakeNetworkSystem()];
 });
 afterEach(() => void vi.useRealTimers());

@@ -11,8 +11,21 @@ import { STATE_PATH } from './api';
 const INSTANCE_KEY = 'running-instance';
 const LAUNCH_FILE_NAME = 'open-page.html';
 const RESPONSE_TIMEOUT_MS = 5_000;
+/** A first launch builds the page before it has a URL. */
+const STARTUP_TIMEOUT_MS = 30_000;
+const STARTUP_POLL_INTERVAL_MS = 100;
 
-const instanceSchema = z.object({ processId: z.int().positive(), url: z.url() });
+const instanceSchema = z.object({ processId: z.int().positive(), url: z.url().nullable() });
+
+async function isTokenAccepted(pageUrl: string): Promise<boolean> {
+  const { origin, hash } = new URL(pageUrl);
+  const signal = AbortSignal.timeout(RESPONSE_TIMEOUT_MS);
+  const response = await fetch(`${origin}${STATE_PATH}?${hash.slice(1)}`, { signal }).catch(
+    () => null,
+  );
+  await response?.body?.cancel();
+  return response?.ok ?? false;
+}
 
 /** The files through which a launch finds, and opens, the page of the running companion. */
 export class RunningInstance {
@@ -26,20 +39,18 @@ export class RunningInstance {
 
   /** Resolves to null if no companion runs, including when one crashed and left its files. */
   async findUrl(): Promise<string | null> {
-    try {
-      const text = await this.store.getItem(INSTANCE_KEY);
-      const { processId, url } = instanceSchema.parse(JSON.parse(text ?? ''));
-      // Throws unless this user owns the process. After a crash, anyone could take its port.
-      process.kill(processId, 0);
-      const { origin, hash } = new URL(url);
-      const response = await fetch(`${origin}${STATE_PATH}?${hash.slice(1)}`, {
-        signal: AbortSignal.timeout(RESPONSE_TIMEOUT_MS),
-      });
-      await response.body?.cancel();
-      return response.ok ? url : null;
-    } catch {
-      return null;
+    const deadlineMs = performance.now() + STARTUP_TIMEOUT_MS;
+    let instance = await this.readInstance();
+    while (instance?.url === null && performance.now() < deadlineMs) {
+      await new Promise((resolve) => setTimeout(resolve, STARTUP_POLL_INTERVAL_MS));
+      instance = await this.readInstance();
     }
+    return instance?.url && (await isTokenAccepted(instance.url)) ? instance.url : null;
+  }
+
+  /** Makes another launch wait for `register`, instead of starting a second companion. */
+  async registerStartup(): Promise<void> {
+    await this.store.setItem(INSTANCE_KEY, JSON.stringify({ processId: process.pid, url: null }));
   }
 
   async register(url: string): Promise<void> {
@@ -56,5 +67,18 @@ export class RunningInstance {
   async unregister(): Promise<void> {
     await rm(this.store.getPath(INSTANCE_KEY), { force: true });
     await rm(this.launchFilePath, { force: true });
+  }
+
+  /** Resolves to null unless the file is valid and names a running process of this user. */
+  private async readInstance(): Promise<z.infer<typeof instanceSchema> | null> {
+    try {
+      const text = await this.store.getItem(INSTANCE_KEY);
+      const instance = instanceSchema.parse(JSON.parse(text ?? ''));
+      // Throws unless this user owns the process. After a crash, anyone could take its port.
+      process.kill(instance.processId, 0);
+      return instance;
+    } catch {
+      return null;
+    }
   }
 }

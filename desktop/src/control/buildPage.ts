@@ -22,12 +22,13 @@ async function getModificationTimeMs(path: string): Promise<number> {
 }
 
 /** Builds the control page unless its output is newer than its sources. Returns that directory. */
-export async function buildPage(): Promise<string> {
+export async function buildPage(onBuildStart?: () => void): Promise<string> {
   const outputTimeMs = await getModificationTimeMs(OUTPUT_DIRECTORY).catch(() => 0);
   const sourceTimes = await Promise.all(
     SOURCE_PATHS.map((path) => getModificationTimeMs(join(PROJECT_DIRECTORY, path))),
   );
   if (outputTimeMs < Math.max(...sourceTimes)) {
+    onBuildStart?.();
     // In its own process, so that the companion neither blocks on Vite nor keeps it in memory.
     const viteDirectory = dirname(createRequire(import.meta.url).resolve('vite/package.json'));
     await promisify(execFile)(

@@ -14,6 +14,7 @@ const TRANSIENT_FAILURES: EndReason[] = [
   'unreachable',
   'outside-subnet',
   'handshake-timeout',
+  'negotiation-timeout',
   'rate-limited',
 ];
 

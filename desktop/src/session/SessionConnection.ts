@@ -54,8 +54,9 @@ export class SessionConnection {
 
   acceptPrompt(): void {
     if (!this.prompt?.needsAnswer || this.end) return;
-    this.showPrompt({ ...this.prompt, needsAnswer: false });
+    this.prompt = { ...this.prompt, needsAnswer: false };
     this.link?.accept();
+    if (!this.link?.isPaired) this.options.onPrompt(this.prompt);
   }
 
   updateSettings(settings: SessionSettings): void {
@@ -94,15 +95,11 @@ export class SessionConnection {
       if (this.end) return link.close(this.end.reason);
 
       this.options.onAuthenticated(tablet);
-      if (prompt) this.showPrompt(prompt);
+      this.prompt = prompt;
+      if (prompt) this.options.onPrompt(prompt);
       if (!prompt?.needsAnswer) link.accept();
       link.start();
     });
-  }
-
-  private showPrompt(prompt: Prompt): void {
-    this.prompt = prompt;
-    this.options.onPrompt(prompt);
   }
 
   private startStreamController(

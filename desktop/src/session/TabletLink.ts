@@ -29,6 +29,10 @@ export class TabletLink {
     private readonly listener: TabletLinkListener,
   ) {}
 
+  get isPaired(): boolean {
+    return this.hasComputerAccepted && this.hasTabletAccepted;
+  }
+
   /** Delivers the messages that have arrived since the handshake before it returns. */
   start(): void {
     this.restartSilenceTimer();
@@ -57,10 +61,6 @@ export class TabletLink {
     clearTimeout(this.silenceTimer);
     this.connection.close(reason);
     this.listener.onClose(reason);
-  }
-
-  private get isPaired(): boolean {
-    return this.hasComputerAccepted && this.hasTabletAccepted;
   }
 
   private handleMessage(message: TabletMessage): void {

@@ -7,7 +7,7 @@ import { FakeMdns } from './FakeMdns';
 import { FakeNetworkSystem } from './FakeNetworkSystem';
 import { FakePlatform } from './FakePlatform';
 import { createTemporaryDirectory, startTablet } from './fixtures';
-import { useFakeClock, waitUntil } from './time';
+import { installFakeClock, waitUntil } from './time';
 
 /** The real companion on loopback under a fake clock, with doubles for the platform and mDNS. */
 export class TestCompanion {
@@ -19,7 +19,7 @@ export class TestCompanion {
 
   static async start(options = {}) {
     if (!vi.isFakeTimers()) {
-      useFakeClock();
+      installFakeClock();
       onTestFinished(() => void vi.useRealTimers());
     }
     const computer = new TestCompanion();

@@ -6,7 +6,7 @@ const WAIT_TIMEOUT_MS = 20_000;
 /** Below every timeout that a ping, or an answer to one, has to beat. */
 const TIME_STEP_MS = 250;
 
-export function useFakeClock() {
+export function installFakeClock() {
   vi.useFakeTimers({
     toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'performance', 'Date'],
   });

@@ -90,7 +90,7 @@ const platformProblems = {
   'no-space-for-virtual-display': {
     title: 'There is no room for another display',
     advice:
-      'The desktop cannot grow enough for this tablet. Choose half size, disconnect another tablet, or use Mirror.',
+      'The graphics card has no free video output, or the desktop cannot grow enough. Disconnect another display or tablet, choose half size, or use Mirror.',
   },
   'wayland-unsupported': {
     title: 'Wayland is not supported',
@@ -103,7 +103,7 @@ const platformProblems = {
   'x11-library-missing': {
     title: 'X11 libraries are missing',
     advice:
-      'Install libX11, libXtst, libXrandr, libXfixes and libXdamage with your package manager, then start Outboard again.',
+      'Install libX11 1.7 or later, libXext, libXdamage, libXfixes, libXi, libXrandr and libXtst with your package manager, then start Outboard again.',
   },
 } satisfies Record<PlatformProblem, Guidance>;
 
