@@ -14,6 +14,9 @@ const OFFLINE_ARGUMENTS = [
   '--no-first-run',
 ];
 
+/** Without a GPU, emulating one is slow. Text is antialiased in grey, as on a tablet. */
+const RENDERING_ARGUMENTS = ['--disable-gpu', '--disable-lcd-text'];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
@@ -29,10 +32,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** Starts the system's Chromium, headless. Text is antialiased in grey, as on a tablet. */
+/** Starts the system's Chromium, headless. */
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [...OFFLINE_ARGUMENTS, '--disable-lcd-text'],
+    args: [...OFFLINE_ARGUMENTS, ...RENDERING_ARGUMENTS],
   });
 }

@@ -17,6 +17,7 @@ function TopicRow({ name, icon }: Topic): ReactElement {
   return (
     <View>
       <SpringPressable
+        aria-label={t(`topics.${name}.title`)}
         aria-expanded={isExpanded}
         pressedScale={1}
         onPress={() => setIsExpanded(!isExpanded)}

@@ -1,4 +1,4 @@
-import { DEFAULT_TABLET_PORT } from '@outboard/protocol';
+import { countCharacters, DEFAULT_TABLET_PORT } from '@outboard/protocol';
 import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,19 +27,22 @@ const STATUS_TINTS: Record<TabletStatus, Tint> = {
 /** As a fraction of the card's width. */
 const ILLUSTRATION_WIDTH_FRACTION = 0.43;
 
+/** A longer name would break inside a word at the hero size. */
+const MAX_HERO_NAME_LENGTH = 14;
+
 function AccentWash(): ReactElement {
   const accent = useAccent();
   const gradientId = useId();
   return (
     <View className="absolute inset-0" aria-hidden>
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1={0.3} y1={0.35} x2={1} y2={0.55}>
             <Stop offset={0} stopColor={accent.deep} stopOpacity={0} />
-            <Stop offset={1} stopColor={accent.deep} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={accent.deep} stopOpacity={0.5} />
           </LinearGradient>
         </Defs>
-        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );
@@ -72,6 +75,7 @@ export function TabletCard({ status }: { status: TabletStatus }): ReactElement {
   const displayName = useIdentityStore((state) => state.displayName);
   const { isCompact, contentWidth } = useScreenLayout();
   const tint = STATUS_TINTS[status];
+  const isNameLong = countCharacters(displayName) > MAX_HERO_NAME_LENGTH;
   const isActive = status === 'advertising' || status === 'starting';
   return (
     <View className="overflow-hidden rounded-sheet border border-subtle bg-surface">
@@ -84,7 +88,7 @@ export function TabletCard({ status }: { status: TabletStatus }): ReactElement {
               {t(`status.${status}`)}
             </Text>
           </View>
-          <Text variant={isCompact ? 'title' : 'hero'}>{displayName}</Text>
+          <Text variant={isCompact || isNameLong ? 'title' : 'hero'}>{displayName}</Text>
           <Text tone="secondary" className={isCompact ? '' : 'max-w-[300px]'}>
             {isActive ? t('instruction') : t('notVisible')}
           </Text>

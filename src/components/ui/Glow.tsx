@@ -9,7 +9,7 @@ export function Glow({ centerX }: { centerX: number }): ReactElement {
   const accent = useAccent();
   const gradientId = useId();
   return (
-    <View className="pointer-events-none absolute left-0 right-0 top-0 h-[480px]" aria-hidden>
+    <View className="absolute left-0 right-0 top-0 h-[480px]" aria-hidden>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient
