@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { Settings } from '@/domain/settings';
+import { STATS_INTERVAL_MS, STATS_SAMPLE_COUNT } from '@/domain/stats/stats';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import { FakeComputer, type FakeComputerOptions } from '../fakes/FakeComputer';
@@ -8,8 +9,10 @@ import type { FakeConnection } from '../fakes/FakeConnection';
 import type { Scenario } from './scenario';
 import { LONG_COMPUTER_NAME, seedSettings, seedTrust } from './seeds';
 
-/** Long enough for the sparklines to take shape. */
+/** Long enough for a bottleneck to be reported. */
 const STATS_WARM_UP_MS = 6_000;
+/** Long enough to fill the sparklines, and for the samples from start-up to leave them. */
+const STATS_FILL_MS = (STATS_SAMPLE_COUNT + 8) * STATS_INTERVAL_MS;
 const WIDESCREEN = { width: 1920, height: 1080 };
 
 interface SessionScenario extends Pick<Scenario, 'name' | 'isMain' | 'interact'> {
@@ -47,9 +50,13 @@ function varyFrames({ script }: FakeConnection): void {
   }, 1_000);
 }
 
+function waitForPicture(page: Page): Promise<void> {
+  return page.locator('[data-testid=display-picture]:not([aria-hidden=true])').waitFor();
+}
+
 /** Swipes down from the top edge. */
 async function openToolbar(page: Page): Promise<void> {
-  await page.getByTestId('toolbar-handle').waitFor();
+  await waitForPicture(page);
   await page.mouse.move(20, 10);
   await page.mouse.down();
   await page.mouse.move(20, 90, { steps: 4 });
@@ -79,21 +86,21 @@ export const DISPLAY_SCENARIOS: Scenario[] = [
     name: 'display-mirror',
     computer: { mode: 'mirror', displaySize: WIDESCREEN },
     async interact(page) {
-      await page.getByTestId('toolbar-handle').waitFor();
+      await waitForPicture(page);
       await page.getByTestId('toolbar-handle').waitFor({ state: 'detached' });
     },
   }),
   createSessionScenario({
-    name: 'display-toolbar',
-    isMain: true,
+    name: 'display',
     settings: { statsDefault: true },
     computer: { frameByteCount: 20_000 },
     onConnect: varyFrames,
     async interact(page) {
+      await page.waitForTimeout(STATS_FILL_MS);
       await openToolbar(page);
-      await waitForStats(page);
     },
   }),
+  createSessionScenario({ name: 'display-toolbar', isMain: true, interact: openToolbar }),
   createSessionScenario({
     name: 'display-view-only',
     isMain: true,
@@ -127,7 +134,7 @@ export const DISPLAY_SCENARIOS: Scenario[] = [
     settings: { hasSeenGestureGuide: false },
     interact: (page) => page.getByTestId('gesture-guide').waitFor(),
   }),
-  createSessionScenario({ name: 'display-keyboard-mac', interact: openKeyboard }),
+  createSessionScenario({ name: 'display-keyboard-mac', isMain: true, interact: openKeyboard }),
   createSessionScenario({
     name: 'display-keyboard-windows',
     isMain: true,

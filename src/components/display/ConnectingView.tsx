@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { OS_ICON_NAMES } from '@/components/ui/OsIcon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/display/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DisplaySession } from '@/hooks/display/useDisplaySession';
 
 import { Layer } from './Layer';

@@ -25,6 +25,7 @@ export function GestureGuide({ onDismiss }: { onDismiss(): void }): ReactElement
       backdrop={<View className="absolute inset-0 bg-black/60" />}
     >
       <View
+        testID="gesture-guide"
         aria-modal
         onAccessibilityEscape={onDismiss}
         className="w-full max-w-[640px] shrink rounded-sheet border border-divider bg-surface"

@@ -32,7 +32,7 @@ export function KeyCap({ label, legend, icon, isHeld, ...props }: KeyCapProps): 
           {icon ? (
             <Icon name={icon} size={18} tone={tone} />
           ) : (
-            <Text variant="detail" font="medium" tone={tone} maxFontSizeMultiplier={1.3}>
+            <Text font="medium" tone={tone} maxFontSizeMultiplier={1.3}>
               {legend ?? label}
             </Text>
           )}

@@ -1,4 +1,4 @@
-import type { Key, ModifierKey, OperatingSystem } from '@outboard/protocol';
+import type { Key, ModifierKey } from '@outboard/protocol';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
@@ -9,28 +9,7 @@ import type { SessionComputer } from '@/domain/session/session';
 import type { RemoteKeyboard } from '@/hooks/display/useRemoteKeyboard';
 
 import { KeyCap } from './KeyCap';
-
-/** In the order, and with the names and symbols, of each system's keyboard. */
-const MODIFIERS = {
-  mac: [
-    { key: 'shift', name: 'shift', symbol: '⇧' },
-    { key: 'control', name: 'control', symbol: '⌃' },
-    { key: 'alt', name: 'option', symbol: '⌥' },
-    { key: 'meta', name: 'command', symbol: '⌘' },
-  ],
-  windows: [
-    { key: 'shift', name: 'shift' },
-    { key: 'control', name: 'ctrl' },
-    { key: 'meta', name: 'win' },
-    { key: 'alt', name: 'alt' },
-  ],
-  linux: [
-    { key: 'shift', name: 'shift' },
-    { key: 'control', name: 'ctrl' },
-    { key: 'meta', name: 'super' },
-    { key: 'alt', name: 'alt' },
-  ],
-} as const satisfies Record<OperatingSystem, { key: ModifierKey; name: string; symbol?: string }[]>;
+import { ModifierKeys } from './ModifierKeys';
 
 const ARROWS = [
   { key: 'arrowLeft', icon: 'arrow-back' },
@@ -96,21 +75,16 @@ export function KeyboardBar({ keyboard, computer }: KeyboardBarProps): ReactElem
         smartInsertDelete={false}
         spellCheck={false}
       />
-      <View className="w-full max-w-[900px] flex-row flex-wrap gap-x-5 gap-y-1.5 p-2">
-        <View className="grow flex-row gap-1.5">
+      <View
+        testID="key-row"
+        className="w-full max-w-[1040px] flex-row flex-wrap gap-x-5 gap-y-1.5 p-2"
+      >
+        <View className="max-w-full grow flex-row flex-wrap gap-1.5">
           <KeyCap label={t('keys.escape')} onPress={() => typeKey('escape')} />
           <KeyCap label={t('keys.tab')} onPress={() => typeKey('tab')} />
-          {MODIFIERS[computer.os].map((modifier) => (
-            <KeyCap
-              key={modifier.key}
-              label={t(`keys.${modifier.name}`)}
-              legend={'symbol' in modifier ? modifier.symbol : undefined}
-              isHeld={heldModifiers.includes(modifier.key)}
-              onPress={() => toggleModifier(modifier.key)}
-            />
-          ))}
+          <ModifierKeys os={computer.os} heldModifiers={heldModifiers} onToggle={toggleModifier} />
         </View>
-        <View className="grow flex-row gap-1.5">
+        <View className="max-w-full grow flex-row flex-wrap gap-1.5">
           {ARROWS.map(({ key, icon }) => (
             <KeyCap
               key={key}

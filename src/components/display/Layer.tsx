@@ -9,10 +9,6 @@ const MARGIN = 16;
 /** The status bar is hidden, so it has no inset, but a swipe from the top shows it for a moment. */
 const STATUS_BAR_HEIGHT = 24;
 
-const styles = StyleSheet.create({
-  passthrough: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});
-
 interface LayerProps {
   /** Aligns the children. */
   className: string;
@@ -37,10 +33,11 @@ export function Layer({ className, backdrop, children }: LayerProps): ReactEleme
     <Animated.View
       entering={FadeIn.duration(motion.fadeDurationMs)}
       exiting={FadeOut.duration(motion.fadeDurationMs)}
-      style={styles.passthrough}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
       {backdrop}
-      <View className={className} style={[styles.passthrough, padding]}>
+      <View pointerEvents="box-none" className={`flex-1 ${className}`} style={padding}>
         {children}
       </View>
     </Animated.View>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { SessionComputer } from '@/domain/session/session';
-import { useAnnouncement } from '@/hooks/display/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { GlassPanel } from './GlassPanel';
 import { Layer } from './Layer';
@@ -24,9 +24,9 @@ export function ReconnectingView({ computer, onDisconnect }: ReconnectingViewPro
   return (
     <Layer
       className="items-center justify-center"
-      backdrop={<View className="pointer-events-none absolute inset-0 bg-black/40" />}
+      backdrop={<View pointerEvents="none" className="absolute inset-0 bg-black/40" />}
     >
-      <GlassPanel className="w-full max-w-[340px] shrink rounded-sheet">
+      <GlassPanel testID="reconnecting" className="w-full max-w-[340px] shrink rounded-sheet">
         <ScrollView contentContainerClassName="items-center px-6 pb-6 pt-8">
           <Spinner size="large" />
           <Text variant="heading" role="heading" className="mt-5 text-center">

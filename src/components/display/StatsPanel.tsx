@@ -15,7 +15,7 @@ import { colors } from '@/theme/tokens';
 import { GlassPanel } from './GlassPanel';
 import { Layer } from './Layer';
 import { Sparkline } from './Sparkline';
-import { StatsRow } from './StatsRow';
+import { StatsBadgeRow, StatsRow } from './StatsRow';
 
 const CODEC_LABELS: Record<Codec, string> = { h264: 'H.264', h265: 'H.265' };
 const TRANSPORT_LABELS: Record<Transport, string> = { rtp: 'RTP', tcp: 'TCP' };
@@ -62,7 +62,7 @@ export function StatsPanel({ stream, isStalled }: StatsPanelProps): ReactElement
           </View>
 
           {isStill && !isStalled ? (
-            <StatsRow label={t('stats.frameRate')} value={t('stats.still')} isProminent />
+            <StatsBadgeRow label={t('stats.frameRate')} value={t('stats.still')} />
           ) : (
             <StatsRow
               label={t('stats.frameRate')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 
 interface StatsRowProps {
@@ -29,6 +30,25 @@ export function StatsRow({ label, value, unit, isProminent }: StatsRowProps): Re
           {unitSuffix}
         </Text>
       </Text>
+    </View>
+  );
+}
+
+/** Stands in for a prominent row, at the same height, when a state replaces its figure. */
+export function StatsBadgeRow({
+  label,
+  value,
+}: Pick<StatsRowProps, 'label' | 'value'>): ReactElement {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="min-h-[28px] flex-row flex-wrap items-center justify-between gap-x-3"
+    >
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Badge label={value} icon="pause" tint="success" />
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function Toolbar({ session, mode, controls }: ToolbarProps): ReactElement
       className="items-center"
       backdrop={
         <Pressable
-          className="absolute inset-0 bg-black/10"
+          className="absolute inset-0 bg-black/[0.01]"
           role="button"
           aria-label={t('toolbar.hide')}
           onPress={toolbar.close}

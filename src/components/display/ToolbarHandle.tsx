@@ -13,7 +13,7 @@ export function ToolbarHandle({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation('display');
   return (
     <Layer className="items-center">
-      <SpringPressable aria-label={t('toolbar.show')} onPress={onPress}>
+      <SpringPressable testID="toolbar-handle" aria-label={t('toolbar.show')} onPress={onPress}>
         <GlassPanel className="min-h-touch flex-row items-center gap-2 rounded-full px-4 py-2">
           <Icon name="chevron-down" size={18} tone="accent" />
           <Text variant="detail" font="medium" className="shrink">

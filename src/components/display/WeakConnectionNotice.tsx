@@ -15,8 +15,11 @@ export function WeakConnectionNotice(): ReactElement | null {
   if (!hasBottleneck) return null;
 
   return (
-    <Layer className="items-end">
-      <GlassPanel className="pointer-events-none flex-row items-center gap-2 rounded-full px-3 py-1.5">
+    <Layer className="items-start">
+      <GlassPanel
+        pointerEvents="none"
+        className="flex-row items-center gap-2 rounded-full px-3 py-1.5"
+      >
         <Icon name="wifi" size={15} tone="warning" />
         <Text variant="caption" font="medium" className="shrink">
           {t('weakConnection')}

@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { useSessionStore, useSettingsStore } from '@/hooks/appContext';
+import { useBackHandler } from '@/hooks/useBackHandler';
 
 import type { DisplaySession } from './useDisplaySession';
 import { type RemoteKeyboard, useRemoteKeyboard } from './useRemoteKeyboard';
@@ -43,21 +43,13 @@ export function useDisplayControls(session: DisplaySession): DisplayControls {
   }
 
   // Back closes the topmost layer. With none, it opens the toolbar: it never ends a stream.
-  const handleBack = useEffectEvent(() => {
+  useBackHandler(() => {
     if (phase === 'connecting') disconnect();
     else if (isGuideVisible) dismissGuide();
     else if (toolbar.visibility === 'open') toolbar.close();
     else if (keyboard.isOpen) keyboard.setIsOpen(false);
     else toolbar.open();
   });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   return {
     toolbar,
