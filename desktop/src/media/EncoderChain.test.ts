@@ -1,3 +1,5 @@
+import { CodecContext } from 'node-av/lib';
+
 import { X264 } from './encoderCandidates';
 import { EncoderChain } from './EncoderChain';
 import { FrameConverter } from './FrameConverter';
@@ -8,7 +10,7 @@ import { VideoEncoder } from './VideoEncoder';
 const SETTINGS = { size: { width: 320, height: 192 }, fps: 60, bitrate: 4_000_000 };
 const FIXED_BITRATE_ENCODER = { ...X264, supportsBitrateChange: false };
 
-beforeEach(() => vi.useFakeTimers({ toFake: ['performance'] }));
+beforeEach(() => vi.useFakeTimers());
 afterEach(() => {
   vi.useRealTimers();
   vi.restoreAllMocks();
@@ -54,6 +56,18 @@ test('a frame on which the encoder fails becomes a keyframe of the next', async 
   vi.spyOn(VideoEncoder.prototype, 'encodeFrame').mockRejectedValueOnce(new Error('device lost'));
 
   expect(await encodeFrames(1, SETTINGS.bitrate)).toMatchObject([{ isKeyframe: true }]);
+  expect(chain.candidate).toBe(X264);
+});
+
+test('an encoder that hangs gives way to the next', async () => {
+  const { chain, encodeFrames } = await openChain([FIXED_BITRATE_ENCODER, X264]);
+  vi.spyOn(CodecContext.prototype, 'sendFrame').mockImplementationOnce(() => {
+    queueMicrotask(() => vi.advanceTimersByTime(5_000));
+    return new Promise(() => {});
+  });
+
+  await encodeFrames(1, SETTINGS.bitrate);
+
   expect(chain.candidate).toBe(X264);
 });
 

@@ -25,6 +25,8 @@ const SOFTWARE_GOP_SIZE = 2 ** 30;
 const RATE_BUFFER_MS = 67;
 /** An encoder that has taken this many frames without output counts as failed. */
 const MAX_PENDING_FRAME_COUNT = 12;
+/** A driver that has not returned by then counts as failed. */
+const ENCODE_TIMEOUT_MS = 5_000;
 /** At this quantizer, text has a luma PSNR of about 50 dB. */
 const SHARP_QUANTIZER = 14;
 /** FFmpeg reports a quantizer multiplied by this. */
@@ -49,6 +51,7 @@ export class VideoEncoder {
   /** Submitted frames without output yet, oldest first. */
   private pendingFrames: (FrameInfo & { pts: bigint })[] = [];
   private lastPts = -1n;
+  private currentCall: Promise<unknown> | undefined;
 
   private constructor(readonly candidate: EncoderCandidate) {}
 
@@ -94,6 +97,29 @@ export class VideoEncoder {
     picture.pts = this.lastPts;
     picture.pictType = frameInfo.isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
 
+    const call = this.runEncoder(picture).finally(() => (this.currentCall = undefined));
+    this.currentCall = call;
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(
+        () => reject(new Error(`no result within ${ENCODE_TIMEOUT_MS} ms`)),
+        ENCODE_TIMEOUT_MS,
+      );
+      call.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+  }
+
+  close(): void {
+    if (this.currentCall) {
+      // After a timeout, a worker thread still uses the native objects.
+      void Promise.allSettled([this.currentCall]).then(() => this.close());
+      return;
+    }
+    this.context.freeContext();
+    this.packet.free();
+    this.uploader?.close();
+  }
+
+  private async runEncoder(picture: Frame): Promise<EncodedFrame[]> {
     const input = this.uploader ? await this.uploader.uploadPicture(picture) : picture;
     FFmpegError.throwIfError(await this.context.sendFrame(input), 'avcodec_send_frame');
 
@@ -105,12 +131,6 @@ export class VideoEncoder {
       encodedFrames.push(this.takePacket());
     }
     return encodedFrames;
-  }
-
-  close(): void {
-    this.context.freeContext();
-    this.packet.free();
-    this.uploader?.close();
   }
 
   private async openContext({ size, fps, bitrate }: EncoderSettings): Promise<void> {
