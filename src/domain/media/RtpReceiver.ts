@@ -1,4 +1,4 @@
-import { encodeNack, FrameReassembler, parseRtpPacket } from '@outboard/protocol';
+import { type Answer, encodeNack, FrameReassembler, parseRtpPacket } from '@outboard/protocol';
 
 import type { Endpoint } from '../services';
 import type { StreamReceiverOptions } from './streamReceiver';
@@ -6,9 +6,9 @@ import type { StreamReceiverOptions } from './streamReceiver';
 /** Added to the round trip before a NACK is repeated, for the companion's response time. */
 const NACK_RETRY_MARGIN_MS = 2;
 
-type RtpReceiverOptions = Pick<
+type RtpReceiverOptions = { answer: Pick<Answer, 'ssrc'> } & Pick<
   StreamReceiverOptions,
-  'answer' | 'computerAddress' | 'sendDatagram' | 'getRoundTripMs'
+  'computerAddress' | 'sendDatagram' | 'getRoundTripMs'
 >;
 
 export interface RtpListener {

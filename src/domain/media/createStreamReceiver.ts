@@ -78,8 +78,8 @@ export function createStreamReceiver(options: StreamReceiverOptions): StreamRece
     }
   }
 
-  const feedbackTimer = setInterval(sendFeedback, RECEIVER_REPORT_INTERVAL_MS);
   streamDecoder.start({ codec: answer.codec, width: answer.width, height: answer.height });
+  const feedbackTimer = setInterval(sendFeedback, RECEIVER_REPORT_INTERVAL_MS);
   options.crypto.createFrameDecryptor(hexToBytes(answer.mediaKey)).then(
     (decryptor) => {
       decryptionQueue = new DecryptionQueue(decryptor);
