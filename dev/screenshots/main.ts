@@ -1,6 +1,8 @@
 /** `npm run screenshots -- [PATTERN…]` captures the states whose names match a regular expression. */
 import { launchChromium } from '../harness/chromium';
 import { SCENARIOS } from '../scenarios/scenarios';
+import { PAGE_SCENARIOS } from './pageScenarios';
+import { capturePageScreenshots } from './pageScreenshots';
 import { captureTabletScreenshots } from './tabletScreenshots';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -11,6 +13,7 @@ async function captureScreenshots(patterns: string[]): Promise<void> {
   const browser = await launchChromium();
   try {
     await captureTabletScreenshots(browser, SCENARIOS.filter(isSelected), OUTPUT_DIRECTORY);
+    await capturePageScreenshots(browser, PAGE_SCENARIOS.filter(isSelected), OUTPUT_DIRECTORY);
   } finally {
     await browser.close();
   }
