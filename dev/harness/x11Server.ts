@@ -1,11 +1,12 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import type { Size } from '@outboard/protocol';
 
-const WINDOW_MANAGER_TIMEOUT_MS = 20_000;
-const WINDOW_MANAGER_POLL_INTERVAL_MS = 25;
+import { waitUntil } from './waitUntil';
+
+/** Bounds clients that wait for a condition, such as `xdotool --sync`. */
+const CLIENT_TIMEOUT_MS = 45_000;
 
 export interface X11ServerOptions {
   size: Size;
@@ -16,6 +17,7 @@ export interface X11ServerOptions {
 export interface X11Server {
   /** The value for `DISPLAY`, such as ":3". */
   displayName: string;
+  process: ChildProcess;
   /** `process.env` for a child process that is to use this server. */
   environment: NodeJS.ProcessEnv;
   /** Runs an X11 client to completion and returns its standard output. */
@@ -56,9 +58,13 @@ export async function spawnX11Server(command: string, args: string[]): Promise<X
 
   return {
     displayName,
+    process: server,
     environment,
     async runClient(client, ...clientArgs) {
-      const { stdout } = await promisify(execFile)(client, clientArgs, { env: environment });
+      const { stdout } = await promisify(execFile)(client, clientArgs, {
+        env: environment,
+        timeout: CLIENT_TIMEOUT_MS,
+      });
       return stdout;
     },
     spawnClient(client, ...clientArgs) {
@@ -78,13 +84,10 @@ export async function spawnX11Server(command: string, args: string[]): Promise<X
 
 export async function startWindowManager(server: X11Server): Promise<void> {
   server.spawnClient('openbox', '--sm-disable');
-  const deadlineMs = performance.now() + WINDOW_MANAGER_TIMEOUT_MS;
-  while (!(await server.runClient('xprop', '-root')).includes('_NET_CLIENT_LIST(')) {
-    if (performance.now() > deadlineMs) {
-      throw new Error(`Openbox did not start within ${WINDOW_MANAGER_TIMEOUT_MS} ms`);
-    }
-    await sleep(WINDOW_MANAGER_POLL_INTERVAL_MS);
-  }
+  await waitUntil(
+    async () => (await server.runClient('xprop', '-root')).includes('_NET_CLIENT_LIST('),
+    () => 'expected Openbox to manage the root window',
+  );
 }
 
 export async function terminateProcess(child: ChildProcess): Promise<void> {

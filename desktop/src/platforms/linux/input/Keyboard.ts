@@ -37,8 +37,11 @@ export class Keyboard {
     return true;
   }
 
+  /** Also releases a key that another process pressed. */
   releaseKey(key: Key): void {
-    const keycode = this.keycodesByPressedKey.get(key);
+    const keycode =
+      this.keycodesByPressedKey.get(key) ??
+      findKeycode(this.backend.getKeymap(), convertKeyToKeysym(key));
     if (keycode === undefined) return;
     this.keycodesByPressedKey.delete(key);
     this.sendKeycode(keycode, false);

@@ -60,6 +60,11 @@ describe('keys', () => {
     expect(backend.requests).toEqual(tap(KEYCODES.a));
   });
 
+  it('releases a key that another process pressed', () => {
+    input.setKey('control', false);
+    expect(backend.requests).toEqual(['key 37 up']);
+  });
+
   it('keeps the mapping of a spare keycode while it is pressed', () => {
     input.setKey('1', true);
     backend.takeRequests();

@@ -1,3 +1,4 @@
+import { closeSync } from 'node:fs';
 import type { Point } from '@outboard/protocol';
 import koffi from 'koffi';
 
@@ -108,7 +109,9 @@ export class X11Connection {
 
   close(): void {
     if (this.state === 'closed') return;
-    this.xlib.XCloseDisplay(this.displayPointer);
+    // The thread that met the loss keeps the display locked, so XCloseDisplay could wait forever.
+    if (this.state === 'lost') closeSync(this.xlib.XConnectionNumber(this.displayPointer));
+    else this.xlib.XCloseDisplay(this.displayPointer);
     connectionsByDisplay.delete(this.displayPointer);
     this.state = 'closed';
   }
