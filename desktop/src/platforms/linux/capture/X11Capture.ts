@@ -1,6 +1,6 @@
-import type { Rectangle, Size } from '@outboard/protocol';
+import type { Rectangle } from '@outboard/protocol';
 import { AV_PIX_FMT_BGR0 } from 'node-av/constants';
-import { FFmpegError, Frame } from 'node-av/lib';
+import { Frame } from 'node-av/lib';
 
 import type { Capture, CapturedFrame, CaptureOptions, Display } from '../../platform';
 import { getBoundingBox, intersectRectangles, isSameRectangle } from '../rectangles';
@@ -36,7 +36,11 @@ export class X11Capture implements Capture {
   ) {
     this.assertDisplayUnchanged();
     this.cursorImage = source.getCursorImage();
-    this.frame = allocateFrame(display.pixelSize);
+    // The frame points at the pixels, without a copy, and so shows every later read.
+    this.frame = Frame.fromVideoBuffer(source.pixels, {
+      ...display.pixelSize,
+      format: AV_PIX_FMT_BGR0,
+    });
     this.dirtyArea = display.bounds;
     source.watchEvents(() => this.checkForChanges());
     this.pointerTimer = setInterval(
@@ -88,8 +92,6 @@ export class X11Capture implements Capture {
     await source.readRows(rows);
     // The other rows already show the cursor, and blending it twice would darken it.
     if (this.cursor) drawCursor(this.cursor, rows, { bounds, pixels: source.pixels });
-    // This points the frame at the pixels without copying them.
-    FFmpegError.throwIfError(frame.fromBuffer(source.pixels), 'Frame.fromBuffer');
     return { frame, captureTimeMs, changedRegion: { ...rows, x: 0, y: rows.y - bounds.y } };
   }
 
@@ -168,15 +170,4 @@ export class X11Capture implements Capture {
     clearInterval(this.pointerTimer);
     this.source.unwatchEvents();
   }
-}
-
-function allocateFrame({ width, height }: Size): Frame {
-  const frame = new Frame();
-  frame.alloc();
-  frame.format = AV_PIX_FMT_BGR0;
-  frame.width = width;
-  frame.height = height;
-  // The buffer stays untouched, but FFmpeg copies a frame without one at every reference to it.
-  FFmpegError.throwIfError(frame.getBuffer(), 'Frame.getBuffer');
-  return frame;
 }
