@@ -42,6 +42,7 @@ export interface Capture {
   close(): Promise<void>;
 }
 
+/** A release reaches the system even if another process sent the press; see InputWatchdog. */
 export interface InputDevice {
   getPointerPosition(): Point;
   /** Drags while a button is pressed. */

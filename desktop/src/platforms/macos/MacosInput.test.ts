@@ -58,6 +58,14 @@ describe('pointer', () => {
     ]);
   });
 
+  test('releases a button that another process pressed', () => {
+    const { input, events } = createInput();
+
+    input.setButton('left', false);
+
+    expect(events).toMatchObject([{ type: 2, button: 0 }]);
+  });
+
   test('presses where it has just moved, before macOS reports that position', () => {
     const { input, events } = createInput();
 
@@ -157,6 +165,14 @@ describe('keyboard', () => {
       { keyCode: 16, isDown: false, flags: COMMAND },
       { keyCode: 0x37, isDown: false, flags: 0 },
     ]);
+  });
+
+  test('releases a key that another process pressed', () => {
+    const { input, events } = createInput();
+
+    input.setKey('meta', false);
+
+    expect(events).toEqual([{ keyCode: 0x37, isDown: false, flags: 0 }]);
   });
 
   test('adds Shift where the layout needs it, as for the German slash', () => {

@@ -75,8 +75,8 @@ export class MacosInput implements InputDevice {
 
   setButton(button: PointerButton, isPressed: boolean): void {
     const position = this.getPointerPosition();
-    const press = isPressed ? this.createPress(button, position) : this.heldPresses.get(button);
-    if (!press) return;
+    const heldPress = isPressed ? undefined : this.heldPresses.get(button);
+    const press = heldPress ?? this.createPress(button, position);
     if (isPressed) {
       this.heldPresses.set(button, press);
       this.lastPress = press;

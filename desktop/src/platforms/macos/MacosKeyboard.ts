@@ -43,9 +43,8 @@ export class MacosKeyboard {
   }
 
   setKey(key: Key, isPressed: boolean): void {
-    const layoutKey = isPressed
-      ? findLayoutKey(this.macos, key, this.pressedKeys.has('meta'))
-      : this.pressedKeys.get(key);
+    const pressedKey = isPressed ? undefined : this.pressedKeys.get(key);
+    const layoutKey = pressedKey ?? findLayoutKey(this.macos, key, this.pressedKeys.has('meta'));
     if (!layoutKey) return;
     if (isPressed) this.pressedKeys.set(key, layoutKey);
     else this.pressedKeys.delete(key);

@@ -156,6 +156,14 @@ describe('keyboard', () => {
     expect(listKeyEvents(inputs)).toEqual([[0xdb, 0]]);
   });
 
+  test('releases a key that another process pressed', () => {
+    const { input, inputs } = createInput();
+
+    input.setKey('c', false);
+
+    expect(inputs).toMatchObject([{ wVk: 0x43, dwFlags: KEY_UP }]);
+  });
+
   test('releases the key that it pressed after a change of layout', () => {
     const VkKeyScanExW = vi.fn().mockReturnValueOnce(0xbd).mockReturnValue(0xbf);
     const { input, inputs } = createInput({ VkKeyScanExW });

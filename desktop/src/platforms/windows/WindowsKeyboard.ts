@@ -55,22 +55,16 @@ export class WindowsKeyboard {
   constructor(private readonly win32: Win32) {}
 
   pressKey(key: Key): KeyboardInput[] {
-    const layout = this.getLayout();
-    const { virtualKey, needsShift } = this.findVirtualKey(key, layout);
-    const press = {
-      wVk: virtualKey,
-      wScan: this.win32.MapVirtualKeyExW(virtualKey, MAPVK_VK_TO_VSC, layout),
-      dwFlags: EXTENDED_KEYS.includes(key) ? KEYEVENTF_EXTENDEDKEY : 0,
-    };
+    const { press, needsShift } = this.createPress(key);
     this.presses.set(key, press);
     if (!needsShift || this.presses.has('shift')) return [press];
     return [...this.pressKey('shift'), press, ...this.releaseKey('shift')];
   }
 
   releaseKey(key: Key): KeyboardInput[] {
-    const press = this.presses.get(key);
+    const press = this.presses.get(key) ?? this.createPress(key).press;
     this.presses.delete(key);
-    return press ? [createRelease(press)] : [];
+    return [createRelease(press)];
   }
 
   typeText(text: string): KeyboardInput[] {
@@ -84,6 +78,17 @@ export class WindowsKeyboard {
         .map((unit) => ({ wVk: 0, wScan: unit.charCodeAt(0), dwFlags: KEYEVENTF_UNICODE }));
       return [...presses, ...presses.map(createRelease)];
     });
+  }
+
+  private createPress(key: Key): { press: KeyboardInput; needsShift: boolean } {
+    const layout = this.getLayout();
+    const { virtualKey, needsShift } = this.findVirtualKey(key, layout);
+    const press = {
+      wVk: virtualKey,
+      wScan: this.win32.MapVirtualKeyExW(virtualKey, MAPVK_VK_TO_VSC, layout),
+      dwFlags: EXTENDED_KEYS.includes(key) ? KEYEVENTF_EXTENDEDKEY : 0,
+    };
+    return { press, needsShift };
   }
 
   private getLayout(): Pointer {
