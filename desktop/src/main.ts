@@ -8,12 +8,10 @@ import type { DisplayMode } from '@outboard/protocol';
 import { Command, Option } from 'commander';
 import envPaths from 'env-paths';
 
-import { withMdns, withPlatform } from './cli/resources';
+import { withComputer, withMdns, withPlatform } from './cli/resources';
 import { processTerminal as terminal } from './cli/terminal';
 import { describeError } from './cli/terminalText';
-import type { EncoderCandidate } from './media/encoders';
 import { LocalNetwork } from './network/LocalNetwork';
-import type { Platform } from './platforms/platform';
 
 /** Tablets dial from any of the computer's subnets. The subnet rule filters each connection. */
 const ALL_INTERFACES = '0.0.0.0';
@@ -34,11 +32,6 @@ function getDataDirectory(): string {
   return program.opts<{ dataDirectory: string }>().dataDirectory;
 }
 
-async function findEncoders(platform: Platform): Promise<EncoderCandidate[]> {
-  const { listEncoderCandidates, probeEncoders } = await import('./media/encoders');
-  return probeEncoders(listEncoderCandidates(platform.os));
-}
-
 async function serveCompanion(onListening: (url: string) => Promise<void>): Promise<void> {
   const { buildPage } = await import('./control/buildPage');
   const [pageDirectory, { runCompanion }] = await Promise.all([
@@ -51,10 +44,9 @@ async function serveCompanion(onListening: (url: string) => Promise<void>): Prom
     dataDirectory: getDataDirectory(),
     listenHost: ALL_INTERFACES,
   };
-  await withPlatform(async (platform) => {
-    const encoders = await findEncoders(platform);
-    await withMdns((mdns) => runCompanion({ ...options, platform, encoders, mdns }, terminal));
-  });
+  await withComputer((computer) =>
+    withMdns((mdns) => runCompanion({ ...options, ...computer, mdns }, terminal)),
+  );
 }
 
 async function handleStart(flags: { open: boolean }): Promise<void> {
@@ -75,8 +67,8 @@ async function handleConnect(address: string, flags: ConnectFlags): Promise<void
     ...(flags.viewOnly && { isViewOnly: true }),
   };
   const options = { address, settings, dataDirectory: getDataDirectory() };
-  process.exitCode = await withPlatform(async (platform) =>
-    runConnect({ ...options, platform, encoders: await findEncoders(platform) }, terminal),
+  process.exitCode = await withComputer((computer) =>
+    runConnect({ ...options, ...computer }, terminal),
   );
 }
 

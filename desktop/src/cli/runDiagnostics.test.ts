@@ -50,6 +50,16 @@ it('does not count a missing hardware encoder as a failure', async () => {
   expect(output).toMatch(/none +Encoder absent/);
 });
 
+it('does not count a driver that lacks the size of the test display as a failure', async () => {
+  platform.problems = ['display-driver-needs-setup'];
+  platform.virtualDisplayError = new PlatformError('display-driver-needs-setup', 'No such mode');
+
+  const { exitCode, output } = await diagnoseComputer();
+
+  expect(exitCode).toBe(0);
+  expect(output).toMatch(/none +Extend: not tried/);
+});
+
 it.each([
   [
     'denied screen recording',

@@ -17,7 +17,7 @@ const moveBy = (dx, dy) => ({ type: 'pointerMoveBy', dx, dy });
 
 function createController(display = DISPLAY, pictureSize = display.pixelSize) {
   const device = new FakeInputDevice();
-  const controller = new InputController({ input: device });
+  const controller = new InputController({ platform: { input: device } });
   controller.setDisplay(display, pictureSize);
   const send = (...messages) => messages.forEach((message) => controller.handleMessage(message));
   return { device, controller, send };
@@ -146,7 +146,7 @@ it('does not release a button that the tablet did not press', () => {
 it('discards input before it has a display', () => {
   const device = new FakeInputDevice();
 
-  new InputController({ input: device }).handleMessage(pressKey('enter'));
+  new InputController({ platform: { input: device } }).handleMessage(pressKey('enter'));
 
   expect(device.events).toEqual([]);
 });
@@ -172,6 +172,26 @@ describe('pressed buttons and keys', () => {
       ['key', 'control', false],
     ]);
     expect(vi.getTimerCount()).toBe(0);
+  });
+
+  it('are reported to the watchdog', () => {
+    const inputWatchdog = { recordPress: vi.fn() };
+    const controller = new InputController({
+      platform: { input: new FakeInputDevice() },
+      inputWatchdog,
+    });
+    controller.setDisplay(DISPLAY, DISPLAY.pixelSize);
+
+    controller.handleMessage(press());
+    controller.handleMessage(pressKey('shift'));
+    controller.setEnabled(false);
+
+    expect(inputWatchdog.recordPress.mock.calls.flat()).toEqual([
+      press(),
+      pressKey('shift'),
+      { ...press(), isPressed: false },
+      { ...pressKey('shift'), isPressed: false },
+    ]);
   });
 
   it('are all released even if the device refuses one', () => {

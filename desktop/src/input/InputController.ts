@@ -1,12 +1,18 @@
 import type { InputMessage, Key, PointerButton, Size } from '@outboard/protocol';
 
 import type { Display, Platform } from '../platforms/platform';
+import type { InputWatchdog } from './InputWatchdog';
 import { PointerMapper } from './PointerMapper';
 
 /** Two missed pings. A button must not stay pressed while the connection is down. */
 export const INPUT_RELEASE_TIMEOUT_MS = 2_000;
 /** macOS and Windows apply a move asynchronously, so the position they report lags this long. */
 const POINTER_LAG_MS = 100;
+
+export interface InputTarget {
+  platform: Pick<Platform, 'input'>;
+  inputWatchdog?: InputWatchdog;
+}
 
 /** Injects one tablet's input on its display, and releases whatever the tablet leaves pressed. */
 export class InputController {
@@ -17,7 +23,7 @@ export class InputController {
   private lastMoveTimeMs = -Infinity;
   private releaseTimer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly platform: Pick<Platform, 'input'>) {}
+  constructor(private readonly target: InputTarget) {}
 
   /** Input is discarded until the first call. */
   setDisplay(display: Display, pictureSize: Size): void {
@@ -62,14 +68,14 @@ export class InputController {
       case 'scroll': {
         this.synchronizePointer(pointer);
         const { x, y } = pointer.toGlobalDistance(message.dx, message.dy);
-        this.platform.input.scrollBy(x, y);
+        this.target.platform.input.scrollBy(x, y);
         break;
       }
       case 'key':
         this.setKey(message.key, message.isPressed);
         break;
       case 'text':
-        this.platform.input.typeText(message.text);
+        this.target.platform.input.typeText(message.text);
         break;
     }
   }
@@ -83,7 +89,7 @@ export class InputController {
 
   /** Follows the computer's own mouse on this display, and returns the pointer from any other. */
   private synchronizePointer(pointer: PointerMapper): void {
-    const position = this.platform.input.getPointerPosition();
+    const position = this.target.platform.input.getPointerPosition();
     if (!pointer.isOnDisplay(position)) {
       this.movePointer(pointer);
     } else if (performance.now() - this.lastMoveTimeMs > POINTER_LAG_MS) {
@@ -92,18 +98,20 @@ export class InputController {
   }
 
   private movePointer(pointer: PointerMapper): void {
-    this.platform.input.movePointer(pointer.getGlobalPosition());
+    this.target.platform.input.movePointer(pointer.getGlobalPosition());
     this.lastMoveTimeMs = performance.now();
   }
 
   private setButton(button: PointerButton, isPressed: boolean): void {
-    if (updatePressed(this.pressedButtons, button, isPressed)) {
-      this.platform.input.setButton(button, isPressed);
-    }
+    if (!updatePressed(this.pressedButtons, button, isPressed)) return;
+    this.target.inputWatchdog?.recordPress({ type: 'pointerButton', button, isPressed });
+    this.target.platform.input.setButton(button, isPressed);
   }
 
   private setKey(key: Key, isPressed: boolean): void {
-    if (updatePressed(this.pressedKeys, key, isPressed)) this.platform.input.setKey(key, isPressed);
+    if (!updatePressed(this.pressedKeys, key, isPressed)) return;
+    this.target.inputWatchdog?.recordPress({ type: 'key', key, isPressed });
+    this.target.platform.input.setKey(key, isPressed);
   }
 }
 

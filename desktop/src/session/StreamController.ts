@@ -59,7 +59,7 @@ export class StreamController {
   );
 
   constructor(private readonly options: StreamControllerOptions) {
-    this.input = new InputController(options.context.platform);
+    this.input = new InputController(options.context);
     this.codecs = options.context.identity.codecs;
     this.settings = options.settings;
     if (this.settings.isViewOnly) this.applyInputState();

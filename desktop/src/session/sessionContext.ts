@@ -7,6 +7,7 @@ import {
   peerNameSchema,
 } from '@outboard/protocol';
 
+import type { InputWatchdog } from '../input/InputWatchdog';
 import type { EncoderCandidate } from '../media/encoders';
 import { LocalNetwork } from '../network/LocalNetwork';
 import type { Platform } from '../platforms/platform';
@@ -18,6 +19,7 @@ import { VirtualDisplayPool } from './VirtualDisplayPool';
 export interface SessionContext {
   platform: Platform;
   encoders: EncoderCandidate[];
+  inputWatchdog?: InputWatchdog;
   identity: ComputerIdentity;
   trustedTablets: TrustedTablets;
   network: LocalNetwork;
@@ -28,6 +30,8 @@ export interface ComputerOptions {
   platform: Platform;
   /** The encoders that work, best first. */
   encoders: EncoderCandidate[];
+  /** Only for the real platform, which is the one that the watchdog's process opens. */
+  inputWatchdog?: InputWatchdog;
   /** The name that tablets show. The default is the host name. */
   computerName?: string;
   network?: LocalNetwork;
@@ -48,6 +52,7 @@ export function createSessionContext(options: ComputerOptions, storage: Storage)
     platform,
     encoders,
     network,
+    inputWatchdog: options.inputWatchdog,
     identity: {
       id: storage.identity.id,
       name: computerName,
