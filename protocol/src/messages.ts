@@ -160,6 +160,8 @@ export const computerMessageSchema = z.discriminatedUnion('type', [
   endSchema,
   z.object({ type: z.literal('pong'), tabletTimeMs: z.number(), computerTimeMs: z.number() }),
   answerSchema,
+  /** The computer stopped the current stream, and another answer will follow. */
+  z.object({ type: z.literal('streamStop') }),
   /** Input is enabled until the first of these says otherwise. */
   z.object({ type: z.literal('inputState'), isEnabled: z.boolean() }),
 ]);

@@ -147,6 +147,16 @@ describe('the answer', () => {
   });
 });
 
+describe('a stream that the computer stops for a slow change of mode', () => {
+  it('does not make Auto fall back to TCP', async () => {
+    const { connection } = await startSession();
+    connection.pauseFrames();
+    connection.send({ type: 'streamStop' });
+    await advanceTime(3_000);
+    expect(connection.receivedOffers).toHaveLength(1);
+  });
+});
+
 describe('a rotation', () => {
   it('renegotiates without leaving streaming', async () => {
     const { actions, states, getSession } = await startSession();

@@ -159,6 +159,15 @@ describe('settings', () => {
     expect(platform.virtualDisplays).toEqual([]);
   });
 
+  it('tells the tablet that the old stream has stopped', async () => {
+    const { computer, tablet } = await startStreamingPeers({ mode: 'extend' });
+
+    await computer.executeOnSession('setMode', { mode: 'mirror' });
+    await tablet.connection.waitForAnswer(1);
+
+    expect(tablet.connection.messages).toContainEqual({ type: 'streamStop' });
+  });
+
   it('applies half size to the running stream', async () => {
     const { computer, tablet } = await startStreamingPeers();
 

@@ -118,6 +118,7 @@ export class StreamController {
     if (this.isRestartPending) return;
     this.isRestartPending = true;
     void this.queue.run(async () => {
+      if (this.stream?.isStarted) this.options.send({ type: 'streamStop' });
       await this.closeStream();
       this.isRestartPending = false;
       if (this.offer && !this.isClosed) await this.openStream(this.offer, this.settings);

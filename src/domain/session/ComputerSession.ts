@@ -129,6 +129,9 @@ export class ComputerSession {
         if (this.video) this.video.negotiator.handleAnswer(message);
         else this.end('protocol-error');
         break;
+      case 'streamStop':
+        this.video?.stopReception();
+        break;
       case 'inputState':
         this.isInputEnabled = message.isEnabled;
         this.input.clear();

@@ -74,6 +74,13 @@ export class VideoSession {
     this.reception?.receiver.receiveFrame(frame);
   }
 
+  /** Keeps the last picture. The silence that follows is not a reason for a fallback. */
+  stopReception(): void {
+    this.reception?.receiver.close();
+    this.reception?.fallbackMonitor.stop();
+    this.reception = null;
+  }
+
   close(): void {
     this.negotiator.close();
     this.stallMonitor.stop();
@@ -121,12 +128,6 @@ export class VideoSession {
       this.statsCollector.start();
       this.setStream(stream);
     }
-  }
-
-  private stopReception(): void {
-    this.reception?.receiver.close();
-    this.reception?.fallbackMonitor.stop();
-    this.reception = null;
   }
 
   private createStreamListener(stream: Stream, fallbackMonitor: FallbackMonitor): StreamListener {
