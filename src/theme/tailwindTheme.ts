@@ -35,5 +35,9 @@ export const tailwindTheme = {
     `${lineHeight}px`,
   ]),
   borderRadius: mapValues(radii, (radius) => `${radius}px`),
-  spacing: { touch: `${sizes.touchTarget}px`, sidebar: `${sizes.sidebarWidth}px` },
+  spacing: {
+    touch: `${sizes.touchTarget}px`,
+    sidebar: `${sizes.sidebarWidth}px`,
+    'tab-bar': `${sizes.tabBarHeight}px`,
+  },
 };

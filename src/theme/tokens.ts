@@ -72,7 +72,7 @@ export const typeScale = {
 
 export const radii = { badge: 6, control: 12, card: 16, sheet: 24 } as const;
 
-export const sizes = { touchTarget: 44, sidebarWidth: 240 } as const;
+export const sizes = { touchTarget: 44, sidebarWidth: 240, tabBarHeight: 64 } as const;
 
 export const motion = {
   fadeDurationMs: 200,

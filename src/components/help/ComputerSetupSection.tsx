@@ -73,6 +73,7 @@ export function ComputerSetupSection(): ReactElement {
           options={options}
           value={os}
           onChange={setOs}
+          isFullWidth
         />
         {STEP_KEYS[os].map((stepKey, index) => (
           <Instruction key={stepKey} stepKey={stepKey} stepNumber={index + 1} />

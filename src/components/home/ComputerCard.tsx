@@ -11,6 +11,7 @@ import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import type { DiscoveredComputer } from '@/domain/discovery/presence';
 import { useClock } from '@/hooks/useClock';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTrustedComputer } from '@/hooks/useTrustedComputer';
 import { formatAge } from '@/i18n/formatTime';
 
@@ -21,6 +22,7 @@ interface ComputerCardProps {
 
 export function ComputerCard({ computer, onPress }: ComputerCardProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
+  const { isCompact } = useScreenLayout();
   const isTrusted = useTrustedComputer(computer.id) !== undefined;
   const age = formatAge(useClock(Date.now) - computer.lastSeen.getTime());
   const summary = `${t(`common:os.${computer.os}`)} · ${t('seen', { age })}`;
@@ -33,7 +35,7 @@ export function ComputerCard({ computer, onPress }: ComputerCardProps): ReactEle
     >
       <IconTile icon={OS_ICON_NAMES[computer.os]} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className={`flex-row items-center gap-x-2 ${isCompact ? 'flex-wrap' : ''}`}>
           <Text variant="headline" numberOfLines={1} className="shrink">
             {computer.name}
           </Text>

@@ -29,7 +29,7 @@ export function BottomTabs({ selectedName, onSelect }: TabListProps): ReactEleme
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
               containerStyle={{ flex: 1 }}
-              className="items-center gap-1 py-2.5"
+              className="min-h-tab-bar items-center justify-center gap-1"
             >
               <Icon name={isSelected ? selectedIcon : icon} size={24} tone={tone} />
               <Text variant="label" font="medium" tone={tone} maxFontSizeMultiplier={1.3}>

@@ -40,7 +40,7 @@ export function Sidebar({ selectedName, onSelect }: TabListProps): ReactElement 
                 aria-selected={isSelected}
                 pressedScale={0.98}
                 onPress={() => onSelect(name)}
-                className={`min-h-12 flex-row items-center gap-3 rounded-control px-3.5 ${isSelected ? 'bg-accent/15' : 'bg-sidebar'}`}
+                className={`min-h-12 flex-row items-center gap-3 rounded-control px-3.5 ${isSelected ? 'bg-accent/15' : 'bg-transparent'}`}
               >
                 <Icon name={isSelected ? selectedIcon : icon} size={22} tone={tone} />
                 <Text font="medium" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>

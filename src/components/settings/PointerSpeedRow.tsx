@@ -24,7 +24,7 @@ export function PointerSpeedRow(): ReactElement {
 
   return (
     <View className="pb-1 pt-3">
-      <View className="flex-row items-center justify-between gap-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
         <Text className="shrink">{t('pointerSpeed')}</Text>
         <Text font="mono" tone="secondary">
           {speedText}

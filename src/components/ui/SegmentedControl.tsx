@@ -10,6 +10,8 @@ export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Divides the parent's width equally. Otherwise each option is as wide as its label. */
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -17,6 +19,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isFullWidth = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" className="flex-row rounded-full bg-inset px-1">
@@ -29,11 +32,11 @@ export function SegmentedControl<Value>({
             aria-label={`${label}: ${option.label}`}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            containerStyle={{ flexGrow: 1 }}
+            containerStyle={isFullWidth && { flex: 1 }}
             className="min-h-touch min-w-touch py-1"
           >
             <View
-              className={`grow items-center justify-center rounded-full px-3.5 py-1 ${isSelected ? 'bg-accent' : 'bg-inset'}`}
+              className={`min-h-9 items-center justify-center rounded-full py-1 ${isFullWidth ? '' : 'px-3.5'} ${isSelected ? 'bg-accent' : 'bg-inset'}`}
             >
               <Text
                 variant="detail"

@@ -56,7 +56,12 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
         >
           <FadeInView style={{ width: '100%', maxWidth: MAX_WIDTH, flexShrink: 1 }}>
             <View className="shrink overflow-hidden rounded-sheet border border-divider bg-surface">
-              <ScrollView contentContainerClassName="p-6" alwaysBounceVertical={false}>
+              {/* On a device, a ScrollView grows by default and would stretch the card. */}
+              <ScrollView
+                className="grow-0"
+                contentContainerClassName="p-6"
+                alwaysBounceVertical={false}
+              >
                 {children}
               </ScrollView>
               <View className="absolute right-3 top-3">

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { sizes } from '@/theme/tokens';
 
 import { FadeInView } from './FadeInView';
 import type { IconName } from './Icon';
@@ -27,19 +29,21 @@ interface ToastProps {
   onDismiss(): void;
 }
 
-/** A message that floats at the top of its parent. */
+/** A message that floats at the bottom of the window, clear of the sidebar or the tab bar. */
 export function Toast({ icon, tint, title, message, onDismiss }: ToastProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { hasSidebar } = useScreenLayout();
+  const position = {
+    left: insets.left + (hasSidebar ? sizes.sidebarWidth : 0),
+    right: insets.right,
+    bottom: insets.bottom + (hasSidebar ? 0 : sizes.tabBarHeight),
+  };
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View
-      className="absolute left-4 right-4 items-center"
-      style={{ top: insets.top + 16 }}
-      pointerEvents="box-none"
-    >
+    <View className="absolute items-center p-4" style={position} pointerEvents="box-none">
       <FadeInView style={TOAST_STYLE}>
-        <View className="flex-row items-center gap-3 rounded-[20px] border border-white/10 bg-surface-raised py-3 pl-4 pr-2">
+        <View className="flex-row items-center gap-3 rounded-[20px] border border-white/15 bg-control py-3 pl-4 pr-2">
           <IconTile icon={icon} tint={tint} size="small" />
           <View className="flex-1" role="alert" testID="toast" accessible>
             <Text font="semibold">{title}</Text>
