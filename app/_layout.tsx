@@ -1,5 +1,4 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { SessionEndToast } from '@/components/navigation/SessionEndToast';
@@ -18,10 +17,10 @@ export default function RootLayout(): ReactElement {
   const route = useSessionRoute();
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <StatusBar style="light" />
       <Stack
         screenOptions={{
           headerShown: false,
+          statusBarStyle: 'light',
           animation: 'fade',
           animationDuration: motion.fadeDurationMs,
         }}
@@ -34,7 +33,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="pairing" />
         </Stack.Protected>
         <Stack.Protected guard={route === 'display'}>
-          <Stack.Screen name="display" />
+          <Stack.Screen name="display" options={{ statusBarHidden: true }} />
         </Stack.Protected>
       </Stack>
       <SessionEndToast />
