@@ -51,6 +51,15 @@ test('restarts the device through an elevated pnputil', async () => {
   ]);
 });
 
+test("does not pass on PowerShell 7's module path", async () => {
+  vi.stubEnv('PSModulePath', 'C:\\Program Files\\PowerShell\\7\\Modules');
+  onTestFinished(() => vi.unstubAllEnvs());
+
+  await createDriver().applySettings('');
+
+  expect(execFile.mock.lastCall[2].env.PSModulePath).toBeUndefined();
+});
+
 test('says what to do when the user declines the prompt', async () => {
   execFile.mockImplementationOnce((...values) => values.at(-1)(new Error('exit code 1')));
 

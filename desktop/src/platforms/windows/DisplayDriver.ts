@@ -67,7 +67,9 @@ export class DisplayDriver {
     }
     try {
       const commandArguments = ['-NoProfile', '-NonInteractive', '-Command', RESTART_SCRIPT];
-      await promisify(execFile)('powershell.exe', commandArguments, { windowsHide: true });
+      // A PowerShell 7 terminal passes on its module path, from which powershell.exe cannot load.
+      const env = { ...process.env, PSModulePath: undefined };
+      await promisify(execFile)('powershell.exe', commandArguments, { env, windowsHide: true });
     } catch (cause) {
       throw new Error(
         'The Virtual Display Driver was not restarted. Try again and approve the Windows prompt, ' +

@@ -121,6 +121,33 @@ test('detaches its own monitors and no others', () => {
   expect([laptop.bounds, monitor.bounds]).toEqual([LAPTOP_BOUNDS, undefined]);
 });
 
+test('detaches a monitor that was released on the lock screen, after the unlock', () => {
+  const monitor = createDriverMonitor(20);
+  const { monitors, session } = createMonitors(monitor);
+  const id = monitors.attachMonitor('tablet', LANDSCAPE);
+  session.isLocked = true;
+  monitors.detachMonitor(id);
+
+  session.isLocked = false;
+  monitors.detachReleasedMonitors();
+
+  expect(monitor.bounds).toBeUndefined();
+});
+
+test('keeps a released monitor that a tablet has attached again', () => {
+  const monitor = createDriverMonitor(20);
+  const { monitors, session } = createMonitors(monitor);
+  const id = monitors.attachMonitor('tablet', LANDSCAPE);
+  session.isLocked = true;
+  monitors.detachMonitor(id);
+  session.isLocked = false;
+  monitors.attachMonitor('tablet', LANDSCAPE);
+
+  monitors.detachReleasedMonitors();
+
+  expect(monitor.bounds).toBeDefined();
+});
+
 test('leaves the only active display attached', () => {
   const monitor = createDriverMonitor(20);
   const { monitors, laptop } = createMonitors(monitor);

@@ -4,6 +4,7 @@ import { hashFingerprint } from '../hashFingerprint';
 import { PlatformError } from '../platform';
 import {
   applyDisplayConfig,
+  canChangeDisplayConfig,
   DISPLAYCONFIG_PATH_ACTIVE,
   DISPLAYCONFIG_PATH_MODE_IDX_INVALID,
   type DisplayConfig,
@@ -45,12 +46,15 @@ const MIN_HIDPI_PIXELS = 1200;
  */
 export class VirtualMonitors {
   private readonly attachedIds = new Set<string>();
+  /** Free for any tablet, and still to be detached. */
+  private readonly releasedIds = new Set<string>();
 
   constructor(private readonly win32: Win32) {}
 
   attachMonitor(fingerprint: string, size: Size): string {
     const config = queryDisplayConfig(this.win32, QDC_ALL_PATHS);
     const id = this.chooseMonitor(config.paths, fingerprint);
+    this.releasedIds.delete(id);
     this.attachedIds.add(id);
     try {
       this.extendDesktop(config, id, size);
@@ -82,10 +86,19 @@ export class VirtualMonitors {
     applyDisplayConfig(this.win32, config);
   }
 
+  /** On a locked desktop, this leaves the monitor to a later `detachReleasedMonitors`. */
   detachMonitor(id: string): void {
     this.attachedIds.delete(id);
+    this.releasedIds.add(id);
+    this.detachReleasedMonitors();
+  }
+
+  detachReleasedMonitors(): void {
+    if (this.releasedIds.size === 0 || !canChangeDisplayConfig(this.win32)) return;
+    const ids = [...this.releasedIds];
+    this.releasedIds.clear();
     const { paths, modes } = queryDisplayConfig(this.win32, QDC_ONLY_ACTIVE_PATHS);
-    const otherPaths = paths.filter((path) => this.getMonitorId(path) !== id);
+    const otherPaths = paths.filter((path) => !ids.includes(this.getMonitorId(path)));
     // Windows needs at least one active display.
     if (otherPaths.length === paths.length || otherPaths.length === 0) return;
     this.activatePaths({ paths: otherPaths, modes });
@@ -93,6 +106,7 @@ export class VirtualMonitors {
 
   detachAllMonitors(): void {
     for (const id of this.attachedIds) this.detachMonitor(id);
+    this.detachReleasedMonitors();
   }
 
   /** A tablet gets the same monitor, and so the same position, whenever that monitor is free. */

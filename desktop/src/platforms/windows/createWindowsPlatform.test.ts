@@ -71,6 +71,22 @@ test('captures with GDI when Windows.Graphics.Capture cannot start', async () =>
   });
 });
 
+test('keeps GraphicsCapture.dll loaded across captures', () => {
+  const { win32, implementations } = createFakeWindows();
+
+  createWindowsPlatform(win32);
+
+  expect(implementations.LoadLibraryW).toHaveBeenCalledExactlyOnceWith('GraphicsCapture.dll');
+});
+
+test('raises the timer resolution for a capture', async () => {
+  const { win32, implementations } = createFakeWindows();
+
+  await createWindowsPlatform(win32).openCapture({ id: LAPTOP.path }, { fps: 60 });
+
+  expect(implementations.timeBeginPeriod).toHaveBeenCalledOnce();
+});
+
 test('refuses to capture a display that was removed', async () => {
   await expect(createPlatform().openCapture({ id: 'gone' }, {})).rejects.toThrow('not attached');
 });

@@ -6,11 +6,17 @@ import type { Platform } from '../platform';
 import { DisplayDriver, DRIVER_DOWNLOAD_URL } from './DisplayDriver';
 import { listMonitors } from './listMonitors';
 import { openMonitorSource } from './openMonitorSource';
+import { disablePowerThrottling, withFineTimerResolution } from './scheduling';
 import { loadWin32 } from './win32';
 import { WindowsInput } from './WindowsInput';
 import { WindowsVirtualDisplays } from './WindowsVirtualDisplays';
 
 export function createWindowsPlatform(win32 = loadWin32()): Platform {
+  disablePowerThrottling(win32);
+  // FFmpeg frees this library when a capture closes, which can crash the threads that still run
+  // in it (robmikh/Win32CaptureSample#99). This reference is never released, so it stays loaded.
+  win32.LoadLibraryW('GraphicsCapture.dll');
+
   const virtualDisplays = new WindowsVirtualDisplays(
     new DisplayDriver(win32),
     () => new HelperProcess(new URL('./monitorProcess.ts', import.meta.url)),
@@ -23,7 +29,8 @@ export function createWindowsPlatform(win32 = loadWin32()): Platform {
     async openCapture({ id }, options) {
       const monitor = listMonitors(win32).find(({ display }) => display.id === id);
       if (!monitor) throw new Error(`Display ${id} is not attached`);
-      return new FfmpegCapture(await openMonitorSource(monitor, options.fps), options);
+      const source = await openMonitorSource(monitor, options.fps);
+      return new FfmpegCapture(withFineTimerResolution(win32, source), options);
     },
     createVirtualDisplay: (options) => virtualDisplays.createDisplay(options),
     listProblems: async () => virtualDisplays.listProblems(),

@@ -8,14 +8,17 @@ export const QDC_ONLY_ACTIVE_PATHS = 0x2;
 export const DISPLAYCONFIG_PATH_ACTIVE = 0x1;
 export const DISPLAYCONFIG_PATH_MODE_IDX_INVALID = 0xffff_ffff;
 
+const SDC_USE_DATABASE_CURRENT = 0xf;
 const SDC_TOPOLOGY_SUPPLIED = 0x10;
 const SDC_USE_SUPPLIED_DISPLAY_CONFIG = 0x20;
+const SDC_VALIDATE = 0x40;
 const SDC_APPLY = 0x80;
 const SDC_SAVE_TO_DATABASE = 0x200;
 const SDC_ALLOW_CHANGES = 0x400;
 const SDC_ALLOW_PATH_ORDER_CHANGES = 0x2000;
 
 const ERROR_SUCCESS = 0;
+const ERROR_ACCESS_DENIED = 5;
 const ERROR_INSUFFICIENT_BUFFER = 122;
 
 /** The `type` in the header of each request packet. */
@@ -47,6 +50,12 @@ export function queryDisplayConfig(win32: Win32, flags: number): DisplayConfig {
     paths: decodeArray(paths, 'DISPLAYCONFIG_PATH_INFO', pathCount[0]),
     modes: decodeArray(modes, 'DISPLAYCONFIG_MODE_INFO', modeCount[0]),
   };
+}
+
+/** False while the lock screen or an administrator prompt is shown. */
+export function canChangeDisplayConfig(win32: Win32): boolean {
+  const flags = SDC_VALIDATE | SDC_USE_DATABASE_CURRENT;
+  return win32.SetDisplayConfig(0, null, 0, null, flags) !== ERROR_ACCESS_DENIED;
 }
 
 /** Activates exactly `paths`, and saves the result. Windows closes gaps between the displays. */

@@ -11,6 +11,9 @@ export type MonitorRequest =
   | { type: 'resize'; id: string; size: Size }
   | { type: 'detach'; id: string };
 
+/** A monitor that was released on the lock screen goes within this time of the unlock. */
+const DETACH_RETRY_INTERVAL_MS = 2_000;
+
 const monitors = new VirtualMonitors(loadWin32());
 
 function handleRequest(request: MonitorRequest): string {
@@ -26,4 +29,14 @@ function handleRequest(request: MonitorRequest): string {
   }
 }
 
+function retryDetach(): void {
+  try {
+    monitors.detachReleasedMonitors();
+  } catch (error) {
+    // An uncaught error would end the process, and detach the other tablets' monitors.
+    console.error(`A virtual monitor was not detached: ${(error as Error).message}`);
+  }
+}
+
+setInterval(retryDetach, DETACH_RETRY_INTERVAL_MS).unref();
 serveRequests(handleRequest, () => monitors.detachAllMonitors());

@@ -4,6 +4,18 @@ import koffi from 'koffi';
 // Win32 structs under their documented names. LONG is int32 and enumerations are uint32.
 // koffi sets the members that an object omits to zero.
 
+koffi.struct('PROCESS_POWER_THROTTLING_STATE', {
+  Version: 'uint32',
+  ControlMask: 'uint32',
+  StateMask: 'uint32',
+});
+
+export interface PowerThrottlingState {
+  Version: number;
+  ControlMask: number;
+  StateMask: number;
+}
+
 koffi.struct('POINT', { x: 'int32', y: 'int32' });
 koffi.struct('RECT', { left: 'int32', top: 'int32', right: 'int32', bottom: 'int32' });
 koffi.struct('MONITORINFO', {

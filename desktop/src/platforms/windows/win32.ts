@@ -3,12 +3,30 @@ import koffi from 'koffi';
 
 import type { LibraryLoader, Pointer } from '../ffi';
 import './structs';
-import type { KeyboardInput, ModeInfo, MonitorInfo, MouseInput, PathInfo } from './structs';
+import type {
+  KeyboardInput,
+  ModeInfo,
+  MonitorInfo,
+  MouseInput,
+  PathInfo,
+  PowerThrottlingState,
+} from './structs';
 
 export type Input = { type: number; u: { mi: MouseInput } | { ki: KeyboardInput } };
 
 /** The Win32 functions that Outboard calls. A one-element array is an output parameter. */
 export interface Win32 {
+  LoadLibraryW(fileName: string): Pointer;
+  GetCurrentProcess(): Pointer;
+  SetProcessInformation(
+    process: Pointer,
+    informationClass: number,
+    state: PowerThrottlingState,
+    size: number,
+  ): number;
+  timeBeginPeriod(periodMs: number): number;
+  timeEndPeriod(periodMs: number): number;
+
   SetProcessDpiAwarenessContext(context: number): number;
   GetSystemMetrics(index: number): number;
   MonitorFromPoint(point: Point, flags: number): Pointer;
@@ -35,7 +53,7 @@ export interface Win32 {
   ): number;
   SetDisplayConfig(
     pathCount: number,
-    paths: PathInfo[],
+    paths: PathInfo[] | null,
     modeCount: number,
     modes: ModeInfo[] | null,
     flags: number,
@@ -48,9 +66,19 @@ const DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE_V2 = -4;
 
 /** Also makes the process DPI aware, so that every coordinate is in physical pixels. */
 export function loadWin32(loadLibrary: LibraryLoader = koffi.load): Win32 {
+  const kernel32 = loadLibrary('kernel32.dll');
+  const winmm = loadLibrary('winmm.dll');
   const user32 = loadLibrary('user32.dll');
   const shcore = loadLibrary('shcore.dll');
   const win32: Win32 = {
+    LoadLibraryW: kernel32.func('void *LoadLibraryW(str16)'),
+    GetCurrentProcess: kernel32.func('void *GetCurrentProcess()'),
+    SetProcessInformation: kernel32.func(
+      'int SetProcessInformation(void *, int, PROCESS_POWER_THROTTLING_STATE *, uint32)',
+    ),
+    timeBeginPeriod: winmm.func('uint32 timeBeginPeriod(uint32)'),
+    timeEndPeriod: winmm.func('uint32 timeEndPeriod(uint32)'),
+
     SetProcessDpiAwarenessContext: user32.func('int SetProcessDpiAwarenessContext(intptr_t)'),
     GetSystemMetrics: user32.func('int GetSystemMetrics(int)'),
     MonitorFromPoint: user32.func('void *MonitorFromPoint(POINT, uint32)'),

@@ -5,6 +5,8 @@ import { loadWin32 } from '../win32';
 
 const INVALID_INDEX = 0xffffffff;
 const SDC_TOPOLOGY_SUPPLIED = 0x10;
+const SDC_VALIDATE = 0x40;
+const ERROR_ACCESS_DENIED = 5;
 const ERROR_GEN_FAILURE = 31;
 
 export const LAPTOP = { adapter: 1, id: 10, path: 'DISPLAY#BOE0001', name: '', sourceId: 0 };
@@ -24,6 +26,7 @@ export function createFakeWindows(
   const inputs = [];
   const configCalls = [];
   const scaleCalls = [];
+  const session = { isLocked: false };
   const listActive = () => monitors.filter((monitor) => monitor.bounds);
   const findTarget = ({ id }) => monitors.find((monitor) => monitor.id === id);
 
@@ -69,6 +72,12 @@ export function createFakeWindows(
   }
 
   const implementations = {
+    LoadLibraryW: vi.fn(() => 1n),
+    GetCurrentProcess: () => BigInt.asUintN(64, -1n),
+    SetProcessInformation: () => 1,
+    timeBeginPeriod: vi.fn(() => 0),
+    timeEndPeriod: vi.fn(() => 0),
+
     SetProcessDpiAwarenessContext: vi.fn(() => 1),
     GetSystemMetrics(index) {
       const bounds = listActive().map((monitor) => monitor.bounds);
@@ -125,6 +134,8 @@ export function createFakeWindows(
       return 0;
     },
     SetDisplayConfig(pathCount, pathAddress, modeCount, modeAddress, flags) {
+      if (session.isLocked) return ERROR_ACCESS_DENIED;
+      if (flags & SDC_VALIDATE) return 0;
       const paths = koffi.decode(pathAddress, 'DISPLAYCONFIG_PATH_INFO', pathCount);
       const modes = modeCount
         ? koffi.decode(modeAddress, 'DISPLAYCONFIG_MODE_INFO', modeCount)
@@ -164,5 +175,5 @@ export function createFakeWindows(
   };
 
   const win32 = loadWin32(createFakeLoader(implementations));
-  return { win32, implementations, inputs, configCalls, scaleCalls };
+  return { win32, implementations, inputs, configCalls, scaleCalls, session };
 }
