@@ -79,6 +79,20 @@ describe('the iOS project', () => {
     expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   });
 
+  it('adopts the scene life cycle, which iOS 27 requires at launch', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(readProjectFile('ios/Outboard/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+  });
+
+  it('lets view controllers hide the status bar', () => {
+    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   it('checks for no updates', () => {
     const expoPlist = plist.parse(readProjectFile('ios/Outboard/Supporting/Expo.plist'));
     expect(expoPlist.EXUpdatesEnabled).toBe(false);
