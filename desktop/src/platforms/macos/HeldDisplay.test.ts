@@ -7,7 +7,12 @@ const VIRTUAL_ID = 50;
 const IPAD = { width: 2360, height: 1640 };
 
 /** Like macOS at its worst, this brings each published mode up at 1x. */
-function createDisplay({ fingerprint = 'f', initialState = {}, staysOffline = false } = {}) {
+function createDisplay({
+  fingerprint = 'f',
+  productId = 1,
+  initialState = {},
+  staysOffline = false,
+} = {}) {
   const builtIn = { ...RETINA };
   const virtual = { id: VIRTUAL_ID, x: 1512, y: 0, ...initialState };
   const displays = [builtIn];
@@ -47,7 +52,7 @@ function createDisplay({ fingerprint = 'f', initialState = {}, staysOffline = fa
       CGCompleteDisplayConfiguration: (_configuration, scope) => (scopes.push(scope), 0),
     },
   });
-  const display = new HeldDisplay(macos, { fingerprint, name: 'iPad', size: IPAD });
+  const display = new HeldDisplay(macos, { fingerprint, productId, name: 'iPad', size: IPAD });
 
   async function setSize(size) {
     const result = display.setSize(size);
@@ -80,6 +85,13 @@ test('derives the serial number from the fingerprint', () => {
 
   expect(getSerial('a')).toBe(getSerial('a'));
   expect(getSerial('a')).not.toBe(getSerial('b'));
+});
+
+test('changes both the product and the serial number with productId', () => {
+  const [first, second] = [1, 2].map((productId) => createDisplay({ productId }).descriptor);
+
+  expect(second['setProductID:']).toBe(2);
+  expect(second['setSerialNum:']).not.toBe(first['setSerialNum:']);
 });
 
 test.each([

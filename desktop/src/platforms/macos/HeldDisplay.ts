@@ -1,8 +1,8 @@
 import { fitSize, isSameSize, type Size } from '@outboard/protocol';
 
 import type { Pointer } from '../ffi';
-import { PlatformError, type VirtualDisplayOptions } from '../platform';
-import { createDisplayObject, publishMode } from './cgVirtualDisplay';
+import { PlatformError } from '../platform';
+import { createDisplayObject, type DisplayRequest, publishMode } from './cgVirtualDisplay';
 import { hasMode, leaveMirrorSet, selectMode } from './displayConfiguration';
 import { type DisplayMode, listDisplayIds } from './displays';
 import { type Macos, processEvents } from './macos';
@@ -24,9 +24,9 @@ export class HeldDisplay {
 
   constructor(
     private readonly macos: Macos,
-    options: VirtualDisplayOptions,
+    request: DisplayRequest,
   ) {
-    this.display = createDisplayObject(macos, options);
+    this.display = createDisplayObject(macos, request);
     setInterval(() => this.maintainDisplay(), POLL_INTERVAL_MS).unref();
   }
 

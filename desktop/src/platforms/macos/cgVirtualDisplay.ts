@@ -6,7 +6,6 @@ import type { Macos } from './macos';
 
 /** "OB". macOS 14 needs a vendor, and remembers an arrangement by vendor, product and serial. */
 const VENDOR_ID = 0x4f42;
-const PRODUCT_ID = 1;
 /** The limit is fixed at creation, so it is the protocol's largest picture. */
 const MAX_PIXELS = 8192;
 /**
@@ -24,10 +23,15 @@ const SRGB_CHROMATICITIES = {
   'setWhitePoint:': { x: 0.3127, y: 0.329 },
 };
 
+export interface DisplayRequest extends VirtualDisplayOptions {
+  /** With the fingerprint, it determines the display's identity. */
+  productId: number;
+}
+
 /** Returns a CGVirtualDisplay that lasts until the process exits. It is offline until it has a mode. */
 export function createDisplayObject(
   { objc, dispatch }: Macos,
-  { fingerprint, name }: VirtualDisplayOptions,
+  { fingerprint, name, productId }: DisplayRequest,
 ): Pointer {
   return objc.runInPool(() => {
     const descriptor = objc.createObject('CGVirtualDisplayDescriptor', 'init');
@@ -35,8 +39,8 @@ export function createDisplayObject(
       'setQueue:': dispatch.createSerialQueue('outboard.display'),
       'setName:': objc.createString(name),
       'setVendorID:': VENDOR_ID,
-      'setProductID:': PRODUCT_ID,
-      'setSerialNum:': hashFingerprint(fingerprint),
+      'setProductID:': productId,
+      'setSerialNum:': hashFingerprint(`${fingerprint}:${productId}`),
       'setMaxPixelsWide:': MAX_PIXELS,
       'setMaxPixelsHigh:': MAX_PIXELS,
       'setSizeInMillimeters:': SIZE_MILLIMETERS,

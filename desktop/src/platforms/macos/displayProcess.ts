@@ -1,14 +1,14 @@
 // The entry of the HelperProcess that holds one virtual display. Its exit removes the display.
 import { serveRequests } from '../HelperProcess';
-import type { VirtualDisplayOptions } from '../platform';
+import type { DisplayRequest } from './cgVirtualDisplay';
 import { HeldDisplay } from './HeldDisplay';
 import { loadMacos } from './macos';
 
 let display: HeldDisplay | undefined;
 
 // The first request creates the display, and later ones resize it.
-serveRequests(async (options: VirtualDisplayOptions) => {
-  display ??= new HeldDisplay(loadMacos(), options);
-  await display.setSize(options.size);
+serveRequests(async (request: DisplayRequest) => {
+  display ??= new HeldDisplay(loadMacos(), request);
+  await display.setSize(request.size);
   return String(display.id);
 });
