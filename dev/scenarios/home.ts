@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { SETTINGS_FORMAT } from '@/domain/settings';
 
 import type { FakeServices } from '../fakes/createFakeServices';
+import { FakeComputer } from '../fakes/FakeComputer';
 import { WIFI_INTERFACE } from '../fakes/FakeLocalNetwork';
 import type { Scenario } from './scenario';
 import {
@@ -12,6 +13,7 @@ import {
   seedDisplayName,
   seedOffice,
   seedSettings,
+  seedTrust,
 } from './seeds';
 
 async function setUpOffice(services: FakeServices): Promise<void> {
@@ -21,6 +23,17 @@ async function setUpOffice(services: FakeServices): Promise<void> {
 async function setUpLongNames(services: FakeServices): Promise<void> {
   await seedDisplayName(services, LONG_TABLET_NAME);
   await seedOffice(services, LONG_COMPUTER_NAME);
+}
+
+async function setUpCrowdedOffice(services: FakeServices): Promise<void> {
+  for (let deskNumber = 1; deskNumber <= 30; deskNumber++) {
+    const computer = new FakeComputer(services, {
+      name: `Desk ${deskNumber}`,
+      os: deskNumber % 3 ? 'mac' : 'windows',
+    });
+    await seedTrust(services, computer);
+    await computer.startAdvertising();
+  }
 }
 
 function waitForList(page: Page): Promise<void> {
@@ -34,6 +47,11 @@ function openDetails(page: Page, name: string): Promise<void> {
 export const HOME_SCENARIOS: Scenario[] = [
   { name: 'home', isMain: true, setUp: setUpOffice, interact: waitForList },
   { name: 'home-long-names', isMain: true, setUp: setUpLongNames, interact: waitForList },
+  {
+    name: 'home-crowded',
+    setUp: setUpCrowdedOffice,
+    interact: (page) => page.getByText('Desk 30').waitFor(),
+  },
   {
     name: 'home-accent',
     setUp: async (services) => {
