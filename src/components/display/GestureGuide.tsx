@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSessionStore } from '@/hooks/appContext';
+import { useHasWidth } from '@/hooks/display/useHasWidth';
 
 import { GESTURE_NAMES, GestureDrawing } from './GestureDrawing';
 import { Layer } from './Layer';
 
-/** The window width, at normal text size, that holds three tiles in a row. */
+/** The width that holds three tiles in a row. */
 const THREE_COLUMN_MIN_WIDTH = 600;
 
 /** Shown in the first Extend session, where the screen acts as a trackpad. */
 export function GestureGuide({ onDismiss }: { onDismiss(): void }): ReactElement {
   const { t } = useTranslation('display');
   const isDirectTouch = useSessionStore((state) => state.sessionSettings.directTouch);
-  const { width, fontScale } = useWindowDimensions();
-  const columnClass = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 'w-1/3' : 'w-1/2';
+  const columnClass = useHasWidth(THREE_COLUMN_MIN_WIDTH) ? 'w-1/3' : 'w-1/2';
 
   return (
     <Layer
@@ -30,7 +30,7 @@ export function GestureGuide({ onDismiss }: { onDismiss(): void }): ReactElement
         onAccessibilityEscape={onDismiss}
         className="w-full max-w-[640px] shrink rounded-sheet border border-divider bg-surface"
       >
-        <ScrollView contentContainerClassName="px-4 pt-7">
+        <ScrollView className="grow-0" contentContainerClassName="px-4 pt-7">
           <Text variant="heading" role="heading" className="text-center">
             {t(isDirectTouch ? 'guide.directTitle' : 'guide.trackpadTitle')}
           </Text>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { pressButton } from '@/acceptance/testing/startApp';
 import { swipeFromTop } from '@/acceptance/testing/touchScreen';
@@ -19,6 +19,13 @@ const getField = () => screen.getByLabelText('Type on MacBook Pro');
 
 function typeText(text) {
   fireEvent.changeText(getField(), getField().props.value + text);
+}
+
+/** iOS blurs the field before its keyboard hides. Android only hides the keyboard. */
+function dismissSystemKeyboard() {
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  if (Platform.OS === 'ios') fireEvent(getField(), 'blur');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 }
 
 async function openKeyboard(os = 'mac') {
@@ -130,7 +137,7 @@ describe('key row', () => {
 describe('interruptions', () => {
   it.each([
     ['the key row closes', () => pressButton('Hide keyboard')],
-    ['the system keyboard hides', () => act(() => DeviceEventEmitter.emit('keyboardDidHide', {}))],
+    ['the system keyboard is dismissed', dismissSystemKeyboard],
     [
       'the app becomes inactive',
       ({ services }) => act(() => services.lifecycle.setState('inactive')),
@@ -147,6 +154,12 @@ describe('interruptions', () => {
     await pressButton('Control', 'switch');
     await interrupt(display);
     expect(await display.getInput()).toEqual(createKeystroke('control'));
+  });
+
+  it('stays open when the field blurs with no keyboard on screen', async () => {
+    await openKeyboard();
+    fireEvent(getField(), 'blur');
+    expect(screen.getByTestId('key-row')).toBeOnTheScreen();
   });
 
   it('closes in view only', async () => {

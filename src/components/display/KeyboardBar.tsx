@@ -1,4 +1,4 @@
-import type { Key, ModifierKey } from '@outboard/protocol';
+import type { Key } from '@outboard/protocol';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
@@ -6,10 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { SessionComputer } from '@/domain/session/session';
+import { useHasWidth } from '@/hooks/display/useHasWidth';
 import type { RemoteKeyboard } from '@/hooks/display/useRemoteKeyboard';
 
 import { KeyCap } from './KeyCap';
 import { ModifierKeys } from './ModifierKeys';
+
+/** The width that holds every key in one row. */
+const SINGLE_ROW_MIN_WIDTH = 700;
 
 const ARROWS = [
   { key: 'arrowLeft', icon: 'arrow-back' },
@@ -27,26 +31,21 @@ interface KeyboardBarProps {
 export function KeyboardBar({ keyboard, computer }: KeyboardBarProps): ReactElement {
   const { t } = useTranslation('display');
   const insets = useSafeAreaInsets();
+  const isSingleRow = useHasWidth(SINGLE_ROW_MIN_WIDTH);
   const fieldRef = useRef<TextInput>(null);
   const { controller, fieldText, heldModifiers, setIsOpen } = keyboard;
 
   useEffect(() => {
-    // Android hides its keyboard without blurring the field. iPadOS also reports a hide when its
-    // keyboard starts to float, and then the field keeps the focus.
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      if (Platform.OS === 'android' || !fieldRef.current?.isFocused()) setIsOpen(false);
-    });
+    // Android hides its keyboard without a blur. On iPadOS this event also means that it floats.
+    if (Platform.OS !== 'android') return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsOpen(false));
     return () => subscription.remove();
   }, [setIsOpen]);
 
-  function typeKey(key: Key): void {
-    controller.typeKey(key);
-    fieldRef.current?.focus();
-  }
-
-  function toggleModifier(key: ModifierKey): void {
-    controller.toggleModifier(key);
-    fieldRef.current?.focus();
+  /** With no keyboard on screen to dismiss, a blur is a stray one, such as a hardware Tab's. */
+  function handleBlur(): void {
+    if (Keyboard.isVisible()) setIsOpen(false);
+    else fieldRef.current?.focus();
   }
 
   return (
@@ -60,7 +59,8 @@ export function KeyboardBar({ keyboard, computer }: KeyboardBarProps): ReactElem
         aria-label={t('keyboard.field', { name: computer.name })}
         value={fieldText}
         onChangeText={(text) => controller.handleFieldText(text)}
-        onSubmitEditing={() => typeKey('enter')}
+        onSubmitEditing={() => controller.typeKey('enter')}
+        onBlur={handleBlur}
         submitBehavior="submit"
         autoFocus
         caretHidden
@@ -77,20 +77,24 @@ export function KeyboardBar({ keyboard, computer }: KeyboardBarProps): ReactElem
       />
       <View
         testID="key-row"
-        className="w-full max-w-[1040px] flex-row flex-wrap gap-x-5 gap-y-1.5 p-2"
+        className={`w-full max-w-[1040px] gap-x-5 gap-y-1.5 p-2 ${isSingleRow ? 'flex-row' : ''}`}
       >
-        <View className="max-w-full grow flex-row flex-wrap gap-1.5">
-          <KeyCap label={t('keys.escape')} onPress={() => typeKey('escape')} />
-          <KeyCap label={t('keys.tab')} onPress={() => typeKey('tab')} />
-          <ModifierKeys os={computer.os} heldModifiers={heldModifiers} onToggle={toggleModifier} />
+        <View className={`flex-row flex-wrap gap-1.5 ${isSingleRow ? 'flex-[3]' : ''}`}>
+          <KeyCap label={t('keys.escape')} onPress={() => controller.typeKey('escape')} />
+          <KeyCap label={t('keys.tab')} onPress={() => controller.typeKey('tab')} />
+          <ModifierKeys
+            os={computer.os}
+            heldModifiers={heldModifiers}
+            onToggle={(key) => controller.toggleModifier(key)}
+          />
         </View>
-        <View className="max-w-full grow flex-row flex-wrap gap-1.5">
+        <View className={`flex-row gap-1.5 ${isSingleRow ? 'flex-[2]' : ''}`}>
           {ARROWS.map(({ key, icon }) => (
             <KeyCap
               key={key}
               label={t(`keys.${key}`)}
               icon={icon}
-              onPress={() => typeKey(key)}
+              onPress={() => controller.typeKey(key)}
               onLongPress={() => controller.startRepeat(key)}
               onPressOut={() => controller.stopRepeat()}
             />

@@ -1,12 +1,13 @@
 import type { ModifierKey, OperatingSystem } from '@outboard/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+
+import { useHasWidth } from '@/hooks/display/useHasWidth';
 
 import { KeyCap } from './KeyCap';
 
-/** The window width, at normal text size, in which a key has room for its symbol and its name. */
-const FULL_LEGEND_MIN_WIDTH = 900;
+/** The width in which a key has room for its symbol and its name. */
+const FULL_LEGEND_MIN_WIDTH = 1000;
 
 /** In the order, and with the names and symbols, of each system's keyboard. */
 const MODIFIERS = {
@@ -38,8 +39,7 @@ interface ModifierKeysProps {
 
 export function ModifierKeys({ os, heldModifiers, onToggle }: ModifierKeysProps): ReactElement[] {
   const { t } = useTranslation('display');
-  const { width, fontScale } = useWindowDimensions();
-  const hasFullLegend = width / fontScale >= FULL_LEGEND_MIN_WIDTH;
+  const hasFullLegend = useHasWidth(FULL_LEGEND_MIN_WIDTH);
 
   return MODIFIERS[os].map((modifier) => {
     const label = t(`keys.${modifier.name}`);

@@ -27,7 +27,11 @@ export function ReconnectingView({ computer, onDisconnect }: ReconnectingViewPro
       backdrop={<View pointerEvents="none" className="absolute inset-0 bg-black/40" />}
     >
       <GlassPanel testID="reconnecting" className="w-full max-w-[340px] shrink rounded-sheet">
-        <ScrollView contentContainerClassName="items-center px-6 pb-6 pt-8">
+        <ScrollView
+          className="grow-0"
+          keyboardShouldPersistTaps="always"
+          contentContainerClassName="items-center px-6 pb-6 pt-8"
+        >
           <Spinner size="large" />
           <Text variant="heading" role="heading" className="mt-5 text-center">
             {t('reconnecting.title')}

@@ -51,7 +51,11 @@ export function StatsPanel({ stream, isStalled }: StatsPanelProps): ReactElement
         className="max-w-full shrink rounded-[20px]"
         style={{ width: PANEL_WIDTH * Math.max(1, fontScale) }}
       >
-        <ScrollView contentContainerClassName="gap-1.5 p-4">
+        <ScrollView
+          className="grow-0"
+          keyboardShouldPersistTaps="always"
+          contentContainerClassName="gap-1.5 p-4"
+        >
           <View className="mb-1 flex-row flex-wrap items-center gap-1.5">
             <StatusDot tint={isStalled || bottleneck ? 'warning' : 'success'} />
             <Text variant="detail" font="mono" className="grow">

@@ -1,7 +1,7 @@
 import type { DisplayMode } from '@outboard/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -10,11 +10,12 @@ import { OsIcon } from '@/components/ui/OsIcon';
 import { Text } from '@/components/ui/Text';
 import type { DisplayControls } from '@/hooks/display/useDisplayControls';
 import type { DisplaySession } from '@/hooks/display/useDisplaySession';
+import { useHasWidth } from '@/hooks/display/useHasWidth';
 
 import { GlassPanel } from './GlassPanel';
 import { Layer } from './Layer';
 
-/** The window width, at normal text size, that holds the toolbar in one row. */
+/** The width that holds the toolbar in one row. */
 const SINGLE_ROW_MIN_WIDTH = 640;
 
 interface ToolbarProps {
@@ -26,8 +27,7 @@ interface ToolbarProps {
 /** A tap outside it closes the toolbar, and does not click on the computer. */
 export function Toolbar({ session, mode, controls }: ToolbarProps): ReactElement {
   const { t } = useTranslation('display');
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
+  const isSingleRow = useHasWidth(SINGLE_ROW_MIN_WIDTH);
   const { toolbar, keyboard, isStatsVisible } = controls;
 
   function toggleStats(): void {
@@ -38,6 +38,7 @@ export function Toolbar({ session, mode, controls }: ToolbarProps): ReactElement
   return (
     <Layer
       className="items-center"
+      // Invisible, but not transparent: see `backdrop` in Layer.
       backdrop={
         <Pressable
           className="absolute inset-0 bg-black/[0.01]"
