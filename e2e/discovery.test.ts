@@ -76,6 +76,25 @@ describe('over real mDNS between two network namespaces', () => {
       .toMatchObject([{ os: 'linux', host: namespaces.computer.address }]);
   });
 
+  it('the tablet finds a computer whose multicast route leads to a virtual switch', async () => {
+    const runIp = (command) => namespaces.computer.run('ip', ...command.split(' '));
+    await runIp('link add name switch0 up type veth peer name switch1');
+    await runIp('link set switch1 up');
+    await runIp('address add 172.19.80.1/20 dev switch0');
+    await runIp('route replace 224.0.0.0/4 dev switch0');
+    await setUpCompanion();
+    await expect
+      .poll(listComputers, POLL_OPTIONS)
+      .toMatchObject([{ host: namespaces.computer.address }]);
+  });
+
+  it('the tablet finds a computer again at its new address', async () => {
+    await setUpCompanion();
+    await expect.poll(listComputers, POLL_OPTIONS).toHaveLength(1);
+    await namespaces.computer.setAddress('10.77.0.9');
+    await expect.poll(listComputers, POLL_OPTIONS).toMatchObject([{ host: '10.77.0.9' }]);
+  });
+
   it('the tablet drops a computer that was killed', async () => {
     const { companion } = await setUpCompanion();
     await expect.poll(listComputers, POLL_OPTIONS).toHaveLength(1);

@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import type { ResolvedService, TxtRecord } from '@outboard/protocol';
 import Bonjour from 'bonjour-service';
 
+import { listSubnets } from './subnets';
+
 /**
  * A bonjour-service browser queries once, and reports neither a new address nor a TXT record that
  * arrives alone. A new browser at this interval finds both.
@@ -29,7 +31,7 @@ export interface Mdns {
   advertise(serviceType: string, advertisement: MdnsAdvertisement): () => void;
   /** Returns a function that stops browsing. */
   browse(serviceType: string, listener: MdnsBrowseListener): () => void;
-  /** Withdraws every service and releases the socket. Stop each browse first. */
+  /** Withdraws every service and releases the sockets. Stop each browse first. */
   close(): Promise<void>;
 }
 
@@ -55,13 +57,53 @@ export async function checkMdnsPort(): Promise<void> {
   }
 }
 
-export function createBonjourMdns(): Mdns {
+/** A point-to-point interface, such as a VPN's, has no neighbours. */
+function listInterfaceAddresses(): string[] {
+  return listSubnets()
+    .filter(({ prefixLength }) => prefixLength < 32)
+    .map(({ address }) => address);
+}
+
+function openBonjour(address: string): Bonjour {
+  // The options go to multicast-dns. Only a socket on the wildcard address receives multicast.
+  const options = { interface: address, bind: '0.0.0.0' } as Partial<Bonjour.ServiceConfig>;
   // A response fails to send while the network is down. The peer's next query repeats it.
-  const bonjour = new Bonjour({}, () => undefined);
+  return new Bonjour(options, () => undefined);
+}
+
+async function closeBonjour(bonjour: Bonjour): Promise<void> {
+  await new Promise((resolve) => bonjour.unpublishAll(resolve));
+  await new Promise((resolve) => bonjour.destroy(resolve));
+}
+
+/**
+ * Opens one Bonjour for each interface, because each sends on only one. The system's default is
+ * often not the tablet's network: on Windows it is the virtual switch of WSL or Hyper-V.
+ */
+export function createBonjourMdns(): Mdns {
+  const bonjoursByAddress = new Map<string, Bonjour>();
+  const servicesByConfig = new Map<Bonjour.ServiceConfig, Bonjour.Service[]>();
+
+  /** Opens and closes instances to match the current interfaces, and returns the open ones. */
+  function updateBonjours(): Bonjour[] {
+    const addresses = listInterfaceAddresses();
+    for (const [address, bonjour] of bonjoursByAddress) {
+      if (addresses.includes(address)) continue;
+      bonjoursByAddress.delete(address);
+      void closeBonjour(bonjour);
+    }
+    for (const address of addresses) {
+      if (bonjoursByAddress.has(address)) continue;
+      const bonjour = openBonjour(address);
+      bonjoursByAddress.set(address, bonjour);
+      for (const [config, services] of servicesByConfig) services.push(bonjour.publish(config));
+    }
+    return [...bonjoursByAddress.values()];
+  }
 
   return {
     advertise(type, { instanceName, port, txt }) {
-      const service = bonjour.publish({
+      const config = {
         type,
         name: instanceName,
         host: `${instanceName}.local`,
@@ -70,34 +112,41 @@ export function createBonjourMdns(): Mdns {
         disableIPv6: true,
         // Instance names contain a UUID, so probing for a conflict would only add a second.
         probe: false,
-      });
-      return () => service.stop();
+      };
+      const services = updateBonjours().map((bonjour) => bonjour.publish(config));
+      servicesByConfig.set(config, services);
+      return () => {
+        servicesByConfig.delete(config);
+        for (const service of services) service.stop();
+      };
     },
 
     browse(type, listener) {
       const reportService = (service: Bonjour.Service): void =>
         listener.onResolve(toResolvedService(service));
-      const startBrowser = (): Bonjour.Browser =>
-        bonjour
-          .find({ type }, reportService)
-          .on('txt-update', reportService)
-          .on('srv-update', reportService)
-          .on('down', (service) => listener.onRemove(service.name));
+      const startBrowsers = (): Bonjour.Browser[] =>
+        updateBonjours().map((bonjour) =>
+          bonjour
+            .find({ type }, reportService)
+            .on('txt-update', reportService)
+            .on('srv-update', reportService)
+            .on('down', (service) => listener.onRemove(service.name)),
+        );
 
-      let browser = startBrowser();
+      let browsers = startBrowsers();
+      const stopBrowsers = (): void => browsers.forEach((browser) => browser.stop());
       const timer = setInterval(() => {
-        browser.stop();
-        browser = startBrowser();
+        stopBrowsers();
+        browsers = startBrowsers();
       }, BROWSE_INTERVAL_MS);
       return () => {
         clearInterval(timer);
-        browser.stop();
+        stopBrowsers();
       };
     },
 
     async close() {
-      await new Promise((resolve) => bonjour.unpublishAll(resolve));
-      await new Promise((resolve) => bonjour.destroy(resolve));
+      await Promise.all([...bonjoursByAddress.values()].map(closeBonjour));
     },
   };
 }
