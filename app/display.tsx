@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,7 +10,6 @@ export default function DisplayScreen(): ReactElement {
   useImmersiveScreen();
   return (
     <View className="flex-1 overflow-hidden bg-black">
-      <StatusBar hidden />
       {session && <SessionView session={session} />}
     </View>
   );

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices, useSessionStore } from '@/hooks/appContext';
 
-/** While mounted, hides the system's bars and, if the setting is on, keeps the screen awake. */
+/** While mounted, hides the navigation bar and, if the setting is on, keeps the screen awake. */
 export function useImmersiveScreen(): void {
   const services = useServices();
   const shouldKeepAwake = useSessionStore((state) => state.sessionSettings.keepAwake);
