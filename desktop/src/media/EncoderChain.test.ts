@@ -3,12 +3,12 @@ import { CodecContext } from 'node-av/lib';
 import { X264 } from './encoderCandidates';
 import { EncoderChain } from './EncoderChain';
 import { FrameConverter } from './FrameConverter';
-import { ABSENT_ENCODER, UNOPENABLE_ENCODER } from './testing/faultyEncoders';
+import { ABSENT_ENCODER, LATE_ENCODER, UNOPENABLE_ENCODER } from './testing/faultyEncoders';
 import { createRgbFrame, fillWithNoise } from './testing/pictures';
 import { VideoEncoder } from './VideoEncoder';
 
 const SETTINGS = { size: { width: 320, height: 192 }, fps: 60, bitrate: 4_000_000 };
-const FIXED_BITRATE_ENCODER = { ...X264, supportsBitrateChange: false };
+const FIXED_BITRATE_ENCODER = { ...X264, bitrateChange: 'reopen' };
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => {
@@ -97,3 +97,31 @@ test.each([
     expect(await encodeFrames(1, bitrate)).toMatchObject([{ isKeyframe: isReopened }]);
   },
 );
+
+test('an encoder that inserts a keyframe for a new bitrate gets few changes', async () => {
+  const { encodeFrames } = await openChain([{ ...X264, bitrateChange: 'keyframe' }]);
+  const setBitrate = vi.spyOn(VideoEncoder.prototype, 'setBitrate');
+  vi.advanceTimersByTime(500);
+
+  for (const bitrate of [3_900_000, 2_000_000, 1_000_000]) await encodeFrames(1, bitrate);
+
+  expect(setBitrate.mock.calls).toEqual([[2_000_000]]);
+});
+
+test('an encoder that has fallen behind is reopened', async () => {
+  const { encodeFrames } = await openChain([X264]);
+  vi.spyOn(VideoEncoder.prototype, 'backlogFrameCount', 'get').mockReturnValue(2);
+  vi.advanceTimersByTime(5_000);
+
+  expect(await encodeFrames(1, SETTINGS.bitrate)).toMatchObject([{ isKeyframe: true }]);
+});
+
+test('an encoder that is always equally late is not reopened', async () => {
+  vi.useRealTimers();
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const { encodeFrames } = await openChain([LATE_ENCODER]);
+  await encodeFrames(4, SETTINGS.bitrate);
+  vi.advanceTimersByTime(5_000);
+
+  expect(await encodeFrames(1, SETTINGS.bitrate)).toMatchObject([{ isKeyframe: false }]);
+});

@@ -2,21 +2,25 @@ import { SessionError, type Size } from '@outboard/protocol';
 import type { Frame } from 'node-av/lib';
 
 import type { EncoderCandidate } from './encoderCandidates';
+import type { EncoderSettings } from './encoderSettings';
 import type { EncodedFrame } from './frameSink';
-import { type EncoderSettings, type FrameInfo, VideoEncoder } from './VideoEncoder';
+import { type FrameInfo, VideoEncoder } from './VideoEncoder';
 
 /**
- * Reopening an encoder costs a keyframe, so it follows only a large change of bitrate: soon when
- * the link is overloaded, and later when it has room.
+ * Where a new bitrate costs a keyframe, only a large change is followed: soon when the link is
+ * overloaded, and later when it has room.
  */
-const REOPEN_ON_DECREASE = { maxRatio: 0.8, minAgeMs: 500 };
-const REOPEN_ON_INCREASE = { minRatio: 1.4, minAgeMs: 5_000 };
+const BITRATE_DECREASE = { maxRatio: 0.8, minAgeMs: 500 };
+const BITRATE_INCREASE = { minRatio: 1.4, minAgeMs: 5_000 };
+/** An encoder that has fallen this far behind is replaced, which also costs a keyframe. */
+const BACKLOG = { minFrameCount: 2, minAgeMs: 5_000 };
 
 /** Encodes with the first of its candidates that works, and moves to the next when it fails. */
 export class EncoderChain {
   private readonly failures: string[] = [];
   private encoder!: VideoEncoder;
-  private openTimeMs = 0;
+  /** When the encoder opened, or last changed its bitrate at the cost of a keyframe. */
+  private configureTimeMs = 0;
 
   private constructor(
     /** The current candidate is first; failed ones are removed. */
@@ -52,12 +56,7 @@ export class EncoderChain {
     frameInfo: FrameInfo,
     bitrate: number,
   ): Promise<EncodedFrame[]> {
-    if (this.candidate.supportsBitrateChange) {
-      this.encoder.setBitrate(bitrate);
-    } else if (this.isReopenDue(bitrate)) {
-      this.encoder.close();
-      await this.openFirstCandidate(bitrate);
-    }
+    await this.configureEncoder(bitrate);
     for (;;) {
       try {
         return await this.encoder.encodeFrame(picture, frameInfo);
@@ -73,20 +72,32 @@ export class EncoderChain {
     this.encoder.close();
   }
 
-  private isReopenDue(bitrate: number): boolean {
+  private async configureEncoder(bitrate: number): Promise<void> {
+    const { bitrateChange } = this.candidate;
     const ratio = bitrate / this.encoder.bitrate;
-    const ageMs = performance.now() - this.openTimeMs;
-    return (
-      (ratio <= REOPEN_ON_DECREASE.maxRatio && ageMs >= REOPEN_ON_DECREASE.minAgeMs) ||
-      (ratio >= REOPEN_ON_INCREASE.minRatio && ageMs >= REOPEN_ON_INCREASE.minAgeMs)
-    );
+    const ageMs = performance.now() - this.configureTimeMs;
+    const isChangeDue =
+      (ratio <= BITRATE_DECREASE.maxRatio && ageMs >= BITRATE_DECREASE.minAgeMs) ||
+      (ratio >= BITRATE_INCREASE.minRatio && ageMs >= BITRATE_INCREASE.minAgeMs);
+    const isBehind =
+      this.encoder.backlogFrameCount >= BACKLOG.minFrameCount && ageMs >= BACKLOG.minAgeMs;
+
+    if (isBehind || (isChangeDue && bitrateChange === 'reopen')) {
+      this.encoder.close();
+      await this.openFirstCandidate(bitrate);
+    } else if (bitrateChange === 'seamless') {
+      this.encoder.setBitrate(bitrate);
+    } else if (isChangeDue) {
+      this.encoder.setBitrate(bitrate);
+      this.configureTimeMs = performance.now();
+    }
   }
 
   private async openFirstCandidate(bitrate: number): Promise<void> {
     for (let candidate = this.candidates[0]; candidate; candidate = this.candidates[0]) {
       try {
         this.encoder = await VideoEncoder.open(candidate, { ...this.format, bitrate });
-        this.openTimeMs = performance.now();
+        this.configureTimeMs = performance.now();
         return;
       } catch (error) {
         this.removeFirstCandidate(error);

@@ -1,43 +1,32 @@
-import type { Size } from '@outboard/protocol';
 import {
-  AV_CODEC_FLAG_LOW_DELAY,
   AV_LOG_FATAL,
   AV_PICTURE_TYPE_I,
   AV_PICTURE_TYPE_NONE,
   AV_PKT_DATA_QUALITY_STATS,
   AVERROR_EAGAIN,
-  FF_THREAD_SLICE,
   type FFEncoderCodec,
 } from 'node-av/constants';
-import { Codec, CodecContext, FFmpegError, type Frame, Log, Packet, Rational } from 'node-av/lib';
+import { Codec, CodecContext, FFmpegError, type Frame, Log, Packet } from 'node-av/lib';
 
 import type { EncoderCandidate } from './encoderCandidates';
-import { THREAD_COUNT, VIDEO_COLOR_TAGS } from './ffmpeg';
+import { applyBitrate, applySettings, type EncoderSettings } from './encoderSettings';
 import type { EncodedFrame } from './frameSink';
 import { FrameUploader } from './FrameUploader';
 import { declareZeroReordering } from './h264/declareZeroReordering';
 
-/** The largest that every encoder stores (Quick Sync has 16 bits): 18 minutes at 60 fps. */
-const HARDWARE_GOP_SIZE = 65_535;
-/** x264 reads this as "never". */
-const SOFTWARE_GOP_SIZE = 2 ** 30;
-/** Bounds one frame to what the link carries in this time. Less blurs a page that changes at once. */
-const RATE_BUFFER_MS = 67;
 /** An encoder that has taken this many frames without output counts as failed. */
 const MAX_PENDING_FRAME_COUNT = 12;
+/**
+ * FFmpeg takes at most one packet from VideoToolbox for each frame that it submits, so every frame
+ * submitted during a slow one adds to the delay for good. A late keyframe gets this long alone.
+ */
+const LATE_KEYFRAME_WAIT_MS = 100;
 /** A driver that has not returned by then counts as failed. */
 const ENCODE_TIMEOUT_MS = 5_000;
 /** At this quantizer, text has a luma PSNR of about 50 dB. */
 const SHARP_QUANTIZER = 14;
 /** FFmpeg reports a quantizer multiplied by this. */
 const FF_QP2LAMBDA = 118;
-
-export interface EncoderSettings {
-  size: Size;
-  fps: number;
-  /** In bits per second. */
-  bitrate: number;
-}
 
 export type FrameInfo = Omit<EncodedFrame, 'data'>;
 
@@ -50,6 +39,8 @@ export class VideoEncoder {
   private uploader: FrameUploader | undefined;
   /** Submitted frames without output yet, oldest first. */
   private pendingFrames: (FrameInfo & { pts: bigint })[] = [];
+  /** The length of `pendingFrames` after the first output: the encoder's usual delay. */
+  private initialPendingCount: number | undefined;
   private lastPts = -1n;
   private currentCall: Promise<unknown> | undefined;
 
@@ -77,13 +68,14 @@ export class VideoEncoder {
     return this.pendingFrames.some((frame) => frame.isKeyframe || !frame.isUnchanged);
   }
 
-  /** Once the encoder is open, this has an effect only if `candidate.supportsBitrateChange`. */
+  /** The frames by which output has fallen behind since the first. Only a new encoder resets it. */
+  get backlogFrameCount(): number {
+    return this.pendingFrames.length - (this.initialPendingCount ?? this.pendingFrames.length);
+  }
+
+  /** Once the encoder is open, the effect depends on `candidate.bitrateChange`. */
   setBitrate(bitrate: number): void {
-    this.context.rcMaxRate = BigInt(Math.round(bitrate));
-    // An average equal to the maximum selects a constant bitrate, which Quick Sync and VA-API
-    // reach by padding. x264 never pads, and follows a change only in that mode.
-    this.context.bitRate = this.context.rcMaxRate - (this.candidate.isHardware ? 1000n : 0n);
-    this.context.rcBufferSize = Math.round((bitrate * RATE_BUFFER_MS) / 1000);
+    applyBitrate(this.context, this.candidate, bitrate);
   }
 
   /** Returns the frames that are ready: normally this one, but earlier ones if output is late. */
@@ -91,11 +83,15 @@ export class VideoEncoder {
     if (this.pendingFrames.length >= MAX_PENDING_FRAME_COUNT) {
       throw new Error(`no output after ${MAX_PENDING_FRAME_COUNT} frames`);
     }
+    if (this.pendingFrames.at(-1)?.isKeyframe) {
+      await new Promise((resolve) => setTimeout(resolve, LATE_KEYFRAME_WAIT_MS));
+    }
+    const isKeyframe = frameInfo.isKeyframe || this.lastPts < 0n;
     const nowMs = BigInt(Math.round(performance.now()));
     this.lastPts = nowMs > this.lastPts ? nowMs : this.lastPts + 1n;
-    this.pendingFrames.push({ ...frameInfo, pts: this.lastPts });
+    this.pendingFrames.push({ ...frameInfo, isKeyframe, pts: this.lastPts });
     picture.pts = this.lastPts;
-    picture.pictType = frameInfo.isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
+    picture.pictType = isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
 
     const call = this.runEncoder(picture).finally(() => (this.currentCall = undefined));
     this.currentCall = call;
@@ -129,36 +125,22 @@ export class VideoEncoder {
       if (result === AVERROR_EAGAIN) break;
       FFmpegError.throwIfError(result, 'avcodec_receive_packet');
       encodedFrames.push(this.takePacket());
+      this.initialPendingCount ??= this.pendingFrames.length;
     }
     return encodedFrames;
   }
 
-  private async openContext({ size, fps, bitrate }: EncoderSettings): Promise<void> {
+  private async openContext(settings: EncoderSettings): Promise<void> {
     const { context, candidate } = this;
     const codec = Codec.findEncoderByName(candidate.name as FFEncoderCodec);
     if (!codec) throw new Error('not included in this FFmpeg build');
 
     this.packet.alloc();
     context.allocContext3(codec);
-    Object.assign(context, VIDEO_COLOR_TAGS);
-    context.width = size.width;
-    context.height = size.height;
-    context.pixelFormat = candidate.device?.pixelFormat ?? candidate.pixelFormat;
-    context.timeBase = new Rational(1, 1000);
-    context.framerate = new Rational(fps, 1);
-    context.gopSize = candidate.isHardware ? HARDWARE_GOP_SIZE : SOFTWARE_GOP_SIZE;
-    context.maxBFrames = 0;
-    context.threadCount = THREAD_COUNT;
-    context.threadType = FF_THREAD_SLICE;
-    context.setFlags(AV_CODEC_FLAG_LOW_DELAY);
-    this.setBitrate(bitrate);
-    // Not through the Dictionary argument of `open2`, which node-av frees twice.
-    for (const [name, value] of Object.entries(candidate.options)) {
-      FFmpegError.throwIfError(context.setOption(name, value), `option ${name}=${value}`);
-    }
+    applySettings(context, candidate, settings);
     if (candidate.device) {
       this.uploader = new FrameUploader();
-      this.uploader.open(candidate.device, size, candidate.pixelFormat);
+      this.uploader.open(candidate.device, settings.size, candidate.pixelFormat);
       context.hwFramesCtx = this.uploader.framesContext;
     }
     FFmpegError.throwIfError(await context.open2(codec), 'avcodec_open2');

@@ -16,20 +16,20 @@ export interface EncoderCandidate {
   pixelFormat: AVPixelFormat;
   /** The encoder's private FFmpeg options. */
   options: Record<string, string>;
-  /** If false, a new bitrate takes effect only in a new encoder. */
-  supportsBitrateChange: boolean;
+  /** What a new bitrate takes: nothing, a keyframe that the encoder inserts, or a new encoder. */
+  bitrateChange: 'seamless' | 'keyframe' | 'reopen';
   /** Present if the encoder accepts only frames in device memory. */
   device?: { type: AVHWDeviceType; pixelFormat: AVPixelFormat };
 }
 
 type HardwareApi = 'videotoolbox' | 'nvenc' | 'qsv' | 'amf' | 'mf' | 'vaapi';
-type HardwareSettings = Pick<EncoderCandidate, 'options' | 'supportsBitrateChange' | 'device'>;
+type HardwareSettings = Pick<EncoderCandidate, 'options' | 'bitrateChange' | 'device'>;
 
 /** Each set asks for one packet per frame without lookahead, and for an IDR as forced keyframe. */
 const HARDWARE_SETTINGS: Record<HardwareApi, HardwareSettings> = {
   videotoolbox: {
     options: { realtime: '1', prio_speed: '1' },
-    supportsBitrateChange: false,
+    bitrateChange: 'reopen',
   },
   nvenc: {
     options: {
@@ -40,11 +40,11 @@ const HARDWARE_SETTINGS: Record<HardwareApi, HardwareSettings> = {
       zerolatency: '1',
       'forced-idr': '1',
     },
-    supportsBitrateChange: true,
+    bitrateChange: 'keyframe',
   },
   qsv: {
     options: { preset: 'veryfast', async_depth: '1', low_delay_brc: '1', forced_idr: '1' },
-    supportsBitrateChange: true,
+    bitrateChange: 'keyframe',
   },
   amf: {
     options: {
@@ -54,15 +54,15 @@ const HARDWARE_SETTINGS: Record<HardwareApi, HardwareSettings> = {
       async_depth: '1',
       forced_idr: '1',
     },
-    supportsBitrateChange: false,
+    bitrateChange: 'reopen',
   },
   mf: {
     options: { hw_encoding: '1', scenario: 'display_remoting', rate_control: 'cbr' },
-    supportsBitrateChange: false,
+    bitrateChange: 'reopen',
   },
   vaapi: {
     options: { async_depth: '1' },
-    supportsBitrateChange: false,
+    bitrateChange: 'reopen',
     device: { type: AV_HWDEVICE_TYPE_VAAPI, pixelFormat: AV_PIX_FMT_VAAPI },
   },
 };
@@ -79,7 +79,7 @@ export const X264: EncoderCandidate = {
   isHardware: false,
   pixelFormat: AV_PIX_FMT_NV12,
   options: { preset: 'ultrafast', tune: 'zerolatency', 'forced-idr': '1', qmin: '12' },
-  supportsBitrateChange: true,
+  bitrateChange: 'seamless',
 };
 
 /** Lists the encoders that `os` may have, best first. Software H.265 is too slow to be listed. */

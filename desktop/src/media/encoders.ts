@@ -1,6 +1,7 @@
 import type { EncoderCandidate } from './encoderCandidates';
+import type { EncoderSettings } from './encoderSettings';
 import { allocatePicture, getPlanes } from './ffmpeg';
-import { type EncoderSettings, VideoEncoder } from './VideoEncoder';
+import { VideoEncoder } from './VideoEncoder';
 
 export { type EncoderCandidate, listEncoderCandidates } from './encoderCandidates';
 

@@ -14,5 +14,5 @@ export const SOFTWARE_X265: EncoderCandidate = {
     'forced-idr': '1',
     'x265-params': 'frame-threads=1:log-level=none:info=0',
   },
-  supportsBitrateChange: false,
+  bitrateChange: 'reopen',
 };
