@@ -36,21 +36,24 @@ export function getTrustLevel(
   computer: AuthenticatedComputer,
   selectedId?: string,
 ): TrustLevel {
-  if (trustedComputers.some((trusted) => trusted.publicKeyFingerprint === computer.fingerprint)) {
-    return 'trusted';
-  }
-  const isIdKnown = trustedComputers.some(({ id }) => id === computer.id || id === selectedId);
-  return isIdKnown ? 'key-changed' : 'unknown';
+  const hasSameKey = (trusted: TrustedComputer): boolean =>
+    trusted.publicKeyFingerprint === computer.fingerprint;
+  const selectedComputer = trustedComputers.find(({ id }) => id === selectedId);
+  if (selectedComputer && !hasSameKey(selectedComputer)) return 'key-changed';
+  if (trustedComputers.some(hasSameKey)) return 'trusted';
+  return trustedComputers.some(({ id }) => id === computer.id) ? 'key-changed' : 'unknown';
 }
 
-/** Returns the list with `computer` added, replacing an entry with its id and an older key. */
+/** Returns the list with `computer` added, replacing any entry with its id or its key. */
 export function addTrustedComputer(
   trustedComputers: readonly TrustedComputer[],
   { id, name, os, fingerprint }: AuthenticatedComputer,
 ): TrustedComputer[] {
   const now = new Date().toISOString();
   return [
-    ...trustedComputers.filter((trusted) => trusted.id !== id),
+    ...trustedComputers.filter(
+      (trusted) => trusted.id !== id && trusted.publicKeyFingerprint !== fingerprint,
+    ),
     { publicKeyFingerprint: fingerprint, id, name, os, pairedAt: now, lastConnectedAt: now },
   ];
 }

@@ -69,13 +69,13 @@ export async function createTabletStores(
       if (state.screenSize !== previous.screenSize) presenceController?.updateAdvertisement();
     }),
     services.lifecycle.subscribe((state) => {
-      if (state === 'background') sessionController.current?.end('backgrounded');
+      if (state === 'background') sessionController.handleBackground();
     }),
   ];
 
   function close(): void {
     for (const unsubscribe of subscriptions) unsubscribe();
-    sessionController.current?.end('backgrounded');
+    sessionController.handleBackground();
     presenceController?.close();
   }
 

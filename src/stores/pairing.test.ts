@@ -186,6 +186,44 @@ describe('an automatic connection from a computer that the tablet does not trust
   });
 });
 
+describe('after a Disconnect that a partition kept from the computer', () => {
+  async function disconnectInPartition() {
+    const session = await startSession();
+    session.services.network.isPartitioned = true;
+    session.actions.disconnect();
+    session.services.network.isPartitioned = false;
+    return { ...session, automatic: { requiredFingerprint: session.connection.tabletFingerprint } };
+  }
+
+  it('its reconnection gets "disconnected"', async () => {
+    const { computer, automatic } = await disconnectInPartition();
+    expect((await requestConnection(computer, automatic)).endReason).toBe('disconnected');
+  });
+
+  it("its user's request streams", async () => {
+    const { computer, getSession } = await disconnectInPartition();
+    await requestConnection(computer);
+    expect(getSession().state).toBe('streaming');
+  });
+
+  it('it reconnects within a later session', async () => {
+    const { computer, automatic, getSession } = await disconnectInPartition();
+    (await requestConnection(computer)).resetSocket();
+    await advanceTime();
+    await requestConnection(computer, automatic);
+    expect(getSession().state).toBe('streaming');
+  });
+
+  it('it connects automatically once the app opens again', async () => {
+    const { services, computer, automatic, getSession } = await disconnectInPartition();
+    services.lifecycle.setState('background');
+    services.lifecycle.setState('active');
+    await advanceTime();
+    await requestConnection(computer, automatic);
+    expect(getSession().state).toBe('streaming');
+  });
+});
+
 describe('a second computer', () => {
   it('gets "busy" during a session', async () => {
     const { services } = await startSession();
@@ -301,6 +339,14 @@ describe('Connect on the tablet', () => {
     const { pressConnect, services, computer, getSession } = await listComputer();
     computer.stopAdvertising();
     await new FakeComputer(services, { address: computer.address }).startAdvertising();
+    await pressConnect();
+    expect(getSession().pairing).toMatchObject({ step: 'prompt', hasKeyChanged: true });
+  });
+
+  it('warns when another trusted computer answers for the one that the user picked', async () => {
+    const { pressConnect, computer, getSession, ...tablet } = await listComputer();
+    computer.stopAdvertising();
+    await (await createTrustedComputer(tablet, { address: computer.address })).startAdvertising();
     await pressConnect();
     expect(getSession().pairing).toMatchObject({ step: 'prompt', hasKeyChanged: true });
   });

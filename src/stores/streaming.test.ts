@@ -166,13 +166,19 @@ describe.each([
     ['pairing', { acceptsAtOnce: false }],
     ['negotiating', { sendsFrames: false }],
     ['streaming', {}],
-  ])('in %s', (_state, script) => {
+    ['reconnecting', {}],
+  ])('in %s', (state, script) => {
     async function endSession() {
       const session = await startSession();
       session.actions.disconnect();
       await advanceTime();
       const idleCounts = countResources(session);
       const connection = await requestConnection(session.computer, script);
+      if (state === 'reconnecting') {
+        connection.pauseFrames();
+        await advanceTime(2_000);
+      }
+      expect(session.getSession().state).toBe(state);
       causeEnd({ ...session, connection });
       await advanceTime(12_000);
       connection.resetSocket();

@@ -32,6 +32,11 @@ export class SessionController {
   current: ComputerSession | null = null;
 
   private readonly promptLimiter = new RateLimiter(PROMPT_LIMIT);
+  /**
+   * The computer that the user disconnected. If the network dropped the `end` message, it tries to
+   * reconnect, and gets that message then. The next session, or leaving the app, clears this.
+   */
+  private disconnectedFingerprint: string | null = null;
 
   constructor(private readonly options: SessionControllerOptions) {}
 
@@ -53,6 +58,7 @@ export class SessionController {
       return false;
     }
 
+    this.disconnectedFingerprint = null;
     const settings = this.options.getSettings();
     this.options.onStart(settings);
     this.current = new ComputerSession({
@@ -68,10 +74,15 @@ export class SessionController {
         this.promptLimiter.resetCount(request.connection.remoteAddress);
         this.options.onPaired(request.computer, shouldTrust);
       },
-      onEnd: (end) => this.finishSession(end),
+      onEnd: (end) => this.finishSession(end, request.computer.fingerprint),
     });
     this.current.start();
     return true;
+  }
+
+  handleBackground(): void {
+    this.current?.end('backgrounded');
+    this.disconnectedFingerprint = null;
   }
 
   private getRefusal(
@@ -82,13 +93,17 @@ export class SessionController {
     if (this.current) return 'busy';
     // The app can leave the foreground while a handshake is under way.
     if (this.options.services.lifecycle.getState() === 'background') return 'backgrounded';
+    if (request.isAutomatic && request.computer.fingerprint === this.disconnectedFingerprint) {
+      return 'disconnected';
+    }
     if (!needsPrompt || isStartedByTablet) return null;
     if (request.isAutomatic) return 'not-trusted';
     return this.promptLimiter.tryAcquire(request.connection.remoteAddress) ? null : 'rate-limited';
   }
 
-  private finishSession(end: SessionEnd): void {
+  private finishSession(end: SessionEnd, fingerprint: string): void {
     this.current = null;
+    if (end.isLocal && end.reason === 'disconnected') this.disconnectedFingerprint = fingerprint;
     this.options.onEnd(end);
     if (!end.wasPairing) {
       this.options.onChange({ state: 'ended', computer: end.computer, endReason: end.reason });
