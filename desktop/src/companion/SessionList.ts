@@ -99,7 +99,8 @@ export class SessionList {
       for (const other of supersededSessions) if (other !== session) this.dismiss(other);
     }
     if (status.phase === 'ended') {
-      if (status.end.reason === 'disconnected') this.dismiss(session);
+      // Before both sides accept, `disconnected` may come from a false tablet that retries for a code.
+      if (status.end.reason === 'disconnected' && session.hasPaired) this.dismiss(session);
       const excessSessions = this.sessions.filter(isEnded).slice(0, -MAX_ENDED_SESSION_COUNT);
       for (const other of excessSessions) this.dismiss(other);
     }

@@ -2,6 +2,7 @@ import { X264 } from '../media/encoderCandidates';
 import { PlatformError } from '../platforms/platform';
 import { MAX_CAPTURE_RETRY_COUNT } from '../session/StreamController';
 import { createDisplay } from '../testing/FakePlatform';
+import { startTablet } from '../testing/fixtures';
 import { startPairedPeers, startPeers, startStreamingPeers } from '../testing/TestCompanion';
 import { advanceTime, waitUntil } from '../testing/time';
 
@@ -146,27 +147,62 @@ describe('a pressed button', () => {
   });
 });
 
-describe('quitting', () => {
-  const phaseSetups = {
-    connecting: ({ computer }) =>
-      computer.execute({ type: 'connectAddress', address: '192.0.2.7', mode: 'extend' }),
-    pairing: ({ computer, tablet }) => computer.connect(tablet),
-    negotiating: async ({ computer, tablet }) => {
-      tablet.offer = null;
-      await computer.connect(tablet);
-      await computer.acceptPrompt();
-    },
-    streaming: ({ computer, tablet }) => computer.stream(tablet),
-    reconnecting: async ({ computer, tablet }) => {
-      await computer.stream(tablet);
-      tablet.connection.drop();
-    },
-  };
+const PHASE_SETUPS = {
+  connecting: ({ computer }) =>
+    computer.execute({ type: 'connectAddress', address: '192.0.2.7', mode: 'extend' }),
+  pairing: ({ computer, tablet }) => computer.connect(tablet),
+  negotiating: async ({ computer, tablet }) => {
+    tablet.offer = null;
+    await computer.connect(tablet);
+    await computer.acceptPrompt();
+  },
+  streaming: ({ computer, tablet }) => computer.stream(tablet),
+  reconnecting: async ({ computer, tablet }) => {
+    await computer.stream(tablet);
+    tablet.connection.drop();
+  },
+};
 
-  it.each(Object.keys(phaseSetups))('while %s leaves nothing behind', async (phase) => {
+describe.each(['pairing', 'negotiating', 'streaming'])(
+  'after the tablet is killed while %s',
+  (phase) => {
+    async function killTablet() {
+      const peers = await startPeers();
+      const idleTimerCount = vi.getTimerCount();
+      await PHASE_SETUPS[phase](peers);
+      await peers.computer.waitForPhase(phase);
+      peers.tablet.kill();
+      peers.computer.mdns.remove(peers.tablet.getService());
+      const end = await peers.computer.waitForEnd({ stepMs: 250 });
+      return { ...peers, idleTimerCount, end };
+    }
+
+    it('the session ends with "connection-lost"', async () => {
+      expect((await killTablet()).end.reason).toBe('connection-lost');
+    });
+
+    it('no timer, capture or virtual display remains', async () => {
+      const { platform, idleTimerCount } = await killTablet();
+
+      await waitUntil(() => vi.getTimerCount() === idleTimerCount);
+      expect([platform.openCaptures, platform.virtualDisplays]).toEqual([[], []]);
+    });
+
+    it('the next connection streams', async () => {
+      const { computer } = await killTablet();
+
+      await computer.stream(await startTablet());
+
+      expect(computer.session.status.phase).toBe('streaming');
+    });
+  },
+);
+
+describe('quitting', () => {
+  it.each(Object.keys(PHASE_SETUPS))('while %s leaves nothing behind', async (phase) => {
     const peers = await startPeers();
     const { computer, platform, tablet } = peers;
-    await phaseSetups[phase](peers);
+    await PHASE_SETUPS[phase](peers);
     await computer.waitForPhase(phase);
 
     await computer.execute({ type: 'quit' });

@@ -1,4 +1,10 @@
-import { MAX_IDLE_CONNECTION_COUNT, RecordType, START_RECORD } from '@outboard/protocol';
+import {
+  encodeRecord,
+  MAX_IDLE_CONNECTION_COUNT,
+  RecordType,
+  START_RECORD,
+} from '@outboard/protocol';
+import fc from 'fast-check';
 import { onTestFinished } from 'vitest';
 
 import { connectTcp, listenTcp } from '../network/tcp';
@@ -99,6 +105,17 @@ it('reports abandoned requests, and refuses them past the rate limit', async () 
   expect(peers.computer.state.sessions).toHaveLength(MAX_ENDED_SESSION_COUNT);
 });
 
+it('reports a request that ends as "disconnected" before both sides accept', async () => {
+  const peers = await startPeers();
+
+  const connection = await requestStart(peers);
+  await peers.computer.waitForPhase('pairing');
+  connection.end('disconnected');
+
+  await waitUntil(() => peers.computer.session?.status.phase !== 'pairing');
+  expect(peers.computer.state.sessions).toMatchObject([{ status: { phase: 'ended' } }]);
+});
+
 it('lets a tablet in while idle connections fill the port', async () => {
   const peers = await startPeers();
   for (let count = 0; count < MAX_IDLE_CONNECTION_COUNT + 10; count++) {
@@ -113,6 +130,7 @@ it('lets a tablet in while idle connections fill the port', async () => {
 
 it.each([
   ['an HTTP request', Buffer.from('GET / HTTP/1.1\r\n\r\n')],
+  ['an oversized record', Uint8Array.of(RecordType.start, 0xff, 0xff, 0xff, 0xff)],
   ['a record that is not a start', Uint8Array.of(RecordType.control, 0, 0, 0, 1, 0)],
 ])('closes a connection that sends %s, and shows nothing', async (_name, bytes) => {
   const computer = await TestCompanion.start();
@@ -122,6 +140,22 @@ it.each([
 
   await waitUntil(() => connection.isClosed);
   expect(computer.state.sessions).toEqual([]);
+});
+
+it('lets a tablet in after start requests that continue with random bytes', async () => {
+  const peers = await startPeers();
+  const payloads = fc.uint8Array({ maxLength: 200, size: 'max' });
+  for (const payload of fc.sample(payloads, { seed: 1, numRuns: 8 })) {
+    const connection = await openConnection(peers.computer.companion.controlPort);
+    connection.stream.write(encodeRecord(START_RECORD));
+    connection.stream.write(encodeRecord({ type: RecordType.handshake, payload }));
+    await waitUntil(() => connection.isClosed);
+    expect(await peers.computer.waitForEnd()).toMatchObject({ reason: 'protocol-error' });
+  }
+
+  await requestStart(peers);
+
+  await peers.computer.waitForPhase('pairing');
 });
 
 it('closes a connection from an address that fails the subnet rule', async () => {

@@ -86,9 +86,10 @@ export interface CompanionState {
   /** Sorted by name. Dates are ISO 8601. */
   trustedTablets: TrustedTablet[];
   /**
-   * Oldest first. A session that a user disconnected, or declined on this computer, disappears.
-   * Any other ended session stays until `dismissSession`, `retrySession`, or a new session with its
-   * tablet. Mirror ends with `sleep` after the computer slept; `retrySession` resumes it.
+   * Oldest first. A session disappears when this computer's user disconnects or declines it, and
+   * when the tablet's user disconnects after both accepted. Any other ended session stays until
+   * `dismissSession`, `retrySession`, or a new session with its tablet. Mirror ends with `sleep`
+   * after the computer slept; `retrySession` resumes it.
    */
   sessions: SessionState[];
   preferences: Preferences;

@@ -24,6 +24,8 @@ export interface SessionRequest {
 /** A session with one tablet, from the request to its end, across lost connections. */
 export class Session {
   state: SessionState;
+  /** Whether both sides have accepted, on any of its connections. */
+  hasPaired = false;
 
   private readonly reconnectPolicy = new ReconnectPolicy(() => this.handleDeadline());
   private readonly sleepDetector = new SleepDetector(() => this.handleWake());
@@ -95,6 +97,7 @@ export class Session {
         this.updateState({ tablet, settings: this.resolveSettings(tablet) }),
       onPrompt: (prompt) => this.updateState({ status: { phase: 'pairing', prompt } }),
       onPaired: () => {
+        this.hasPaired = true;
         if (!this.reconnectPolicy.isReconnecting)
           this.updateState({ status: { phase: 'negotiating' } });
       },
