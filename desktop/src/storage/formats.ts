@@ -22,7 +22,11 @@ export const resolutionSchema = z.enum(['native', 'half']);
 export const accentSchema = z.enum(Object.keys(accents) as AccentName[]);
 export const languageSchema = z.enum(['system', ...LANGUAGES]);
 
-const identitySchema = z.object({ id: z.guid(), privateKey: hex32Schema });
+/** Tablets trust the key, so they accept it under a replacement for an invalid id. */
+const identitySchema = z.object({
+  id: z.guid().catch(() => crypto.randomUUID()),
+  privateKey: hex32Schema,
+});
 
 const tabletSettingsSchema = z.object({
   resolution: resolutionSchema.catch('native'),

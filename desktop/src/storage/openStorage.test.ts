@@ -63,6 +63,14 @@ it('gives an invalid field its default, and keeps the rest', async () => {
   ]);
 });
 
+it('keeps the private key beside an invalid id', async () => {
+  const privateKey = 'c'.repeat(64);
+  const text = JSON.stringify({ version: 1, data: { id: 7, privateKey } });
+  const { directory } = await createDirectoryWithFile('identity.json', text);
+
+  expect((await openStorage(directory)).identity.privateKey).toBe(privateKey);
+});
+
 describe.each([
   ['damaged', '{"version": 1, "da'],
   ['newer', '{"version": 2, "data": {}}'],
