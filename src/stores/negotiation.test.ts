@@ -210,6 +210,16 @@ describe('with UDP blocked', () => {
     ]);
   });
 
+  it('Auto moves to TCP once pings are answered again', async () => {
+    const { services, connection, getSession } = await startSession();
+    services.network.isUdpBlocked = true;
+    const send = vi.spyOn(connection, 'send').mockImplementation(() => undefined);
+    await advanceTime(2_000);
+    send.mockRestore();
+    await advanceTime(3_000);
+    expect(getSession()).toMatchObject({ state: 'streaming', stream: { transport: 'tcp' } });
+  });
+
   it('the fallback lasts for the session', async () => {
     const { actions, connection } = await startSession({ services: createBlockedServices() });
     await advanceTime(2_000);

@@ -6,7 +6,7 @@ import { IdleTimer } from '../IdleTimer';
 export const FALLBACK_TIMEOUT_MS = 1_500;
 
 export interface FallbackListener {
-  /** An RTP stream delivered no frame for FALLBACK_TIMEOUT_MS. */
+  /** An RTP stream delivered no frame for FALLBACK_TIMEOUT_MS. Repeats while that lasts. */
   onRtpSilent(): void;
   /** An H.265 stream delivered frames for FALLBACK_TIMEOUT_MS, and none decoded. */
   onH265Undecodable(): void;
@@ -14,7 +14,7 @@ export interface FallbackListener {
 
 /** Watches the stream of one answer for the two failures that another offer can mend. */
 export class FallbackMonitor {
-  private readonly rtpTimer = new IdleTimer(FALLBACK_TIMEOUT_MS, () => this.listener.onRtpSilent());
+  private readonly rtpTimer = new IdleTimer(FALLBACK_TIMEOUT_MS, () => this.handleRtpTimeout());
   private readonly h265Timer = new IdleTimer(FALLBACK_TIMEOUT_MS, () =>
     this.listener.onH265Undecodable(),
   );
@@ -44,5 +44,10 @@ export class FallbackMonitor {
   stop(): void {
     this.rtpTimer.cancel();
     this.h265Timer.cancel();
+  }
+
+  private handleRtpTimeout(): void {
+    this.rtpTimer.restart();
+    this.listener.onRtpSilent();
   }
 }
