@@ -15,7 +15,8 @@ export interface HandshakeCrypto {
 }
 
 export function deriveKeyPair(privateKey: Uint8Array): KeyPair {
-  return { privateKey, publicKey: x25519.getPublicKey(privateKey) };
+  // getPublicKey returns the same key, but its first call builds a table, which delays app launch.
+  return { privateKey, publicKey: x25519.scalarMult(privateKey, x25519.GuBytes) };
 }
 
 export function generateKeyPair(crypto: HandshakeCrypto): KeyPair {
