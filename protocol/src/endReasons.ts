@@ -12,7 +12,7 @@ export const END_REASONS = [
   'backgrounded',
   /** The companion exited. */
   'quit',
-  /** The computer slept. */
+  /** The computer, or its displays, slept. */
   'sleep',
   /** An automatic connection would have needed a prompt. */
   'not-trusted',

@@ -221,6 +221,38 @@ describe('after sleep', () => {
   });
 });
 
+describe('when the displays of a Mac sleep', () => {
+  async function sleepDisplays(mode) {
+    const peers = await startStreamingPeers({ mode });
+    const { platform, tablet } = peers;
+    const { displays } = platform;
+    Object.assign(platform, { os: 'mac', displays: [] });
+    await tablet.connection.waitForEnd({ stepMs: 50 });
+    return { ...peers, wakeDisplays: () => (platform.displays = displays) };
+  }
+
+  it('the tablet is told "sleep"', async () => {
+    expect((await sleepDisplays('extend')).tablet.connection.endReason).toBe('sleep');
+  });
+
+  it('Extend resumes on the same virtual display, even after the 60 s', async () => {
+    const peers = await sleepDisplays('extend');
+    await advanceTime(2 * RECONNECT_TIMEOUT_MS);
+
+    peers.wakeDisplays();
+
+    await waitForSecondStream(peers);
+    expect(peers.tablet.attemptCount).toBe(2);
+    expect(peers.platform.createdVirtualDisplays).toHaveLength(1);
+  });
+
+  it('Mirror ends', async () => {
+    const { computer } = await sleepDisplays('mirror');
+
+    expect(await computer.waitForEnd()).toMatchObject({ reason: 'sleep' });
+  });
+});
+
 describe.each([ONE_HOUR_MS, -ONE_HOUR_MS])('a wall clock step of %i ms', (stepMs) => {
   it('does not interrupt a stream', async () => {
     const { computer, tablet } = await startStreamingPeers({ mode: 'mirror' });

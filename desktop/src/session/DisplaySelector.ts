@@ -5,6 +5,7 @@ import { type AuthenticatedTablet, SessionError, type Size } from '@outboard/pro
 import type { Display } from '../platforms/platform';
 import type { SessionContext } from './sessionContext';
 import type { SessionSettings } from './sessionState';
+import { areDisplaysAsleep } from './SleepDetector';
 
 /** Finds the display that one connection streams: a virtual one, or the one chosen for Mirror. */
 export class DisplaySelector {
@@ -50,12 +51,10 @@ export class DisplaySelector {
       displayId === null
         ? (displays.find(({ isPrimary }) => isPrimary) ?? displays[0])
         : displays.find(({ id }) => id === displayId);
-    if (!display) {
-      throw new SessionError(
-        'display-removed',
-        `Display ${displayId ?? 'primary'} is not attached`,
-      );
-    }
-    return display;
+    if (display) return display;
+    throw new SessionError(
+      (await areDisplaysAsleep(this.context.platform)) ? 'sleep' : 'display-removed',
+      `Display ${displayId ?? 'primary'} is not listed`,
+    );
   }
 }

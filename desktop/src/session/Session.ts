@@ -10,7 +10,7 @@ import { SessionConnection } from './SessionConnection';
 import type { SessionContext } from './sessionContext';
 import { createSessionEnd } from './sessionEnd';
 import type { SessionEnd, SessionSettings, SessionState, SessionTablet } from './sessionState';
-import { SleepDetector } from './SleepDetector';
+import { areDisplaysAsleep, SleepDetector } from './SleepDetector';
 
 export interface SessionRequest {
   initiator: Initiator;
@@ -28,7 +28,7 @@ export class Session {
   hasPaired = false;
 
   private readonly reconnectPolicy = new ReconnectPolicy(() => this.handleDeadline());
-  private readonly sleepDetector = new SleepDetector(() => this.handleWake());
+  private readonly sleepDetector = new SleepDetector(() => this.handleSleep());
   private connection: SessionConnection | null = null;
   private requestedEnd: SessionEnd | null = null;
   private cancelRetryDelay: (() => void) | null = null;
@@ -54,7 +54,8 @@ export class Session {
     const { fingerprint } = this.state.tablet;
     while (fingerprint && !this.requestedEnd && this.reconnectPolicy.shouldRetry(end.reason)) {
       this.updateState({ status: { phase: 'reconnecting' } });
-      await this.waitForRetryDelay();
+      do await this.waitForRetryDelay();
+      while (await this.shouldWaitForDisplays());
       if (this.requestedEnd) break;
       end = await this.runConnection({ type: 'automatic', requiredFingerprint: fingerprint });
     }
@@ -113,6 +114,7 @@ export class Session {
     const end = await this.connection.run();
     this.connection = null;
     this.sleepDetector.checkForWake();
+    if (end.reason === 'sleep') this.handleSleep();
     return end;
   }
 
@@ -133,8 +135,15 @@ export class Session {
     this.sleepDetector.checkForWake();
   }
 
+  /** While the displays sleep there is nothing to stream, and the time counts as sleep. */
+  private async shouldWaitForDisplays(): Promise<boolean> {
+    if (!(await areDisplaysAsleep(this.context.platform))) return false;
+    this.handleSleep();
+    return !this.requestedEnd;
+  }
+
   /** Extend resumes on a new connection. Mirror ends, since its audience may have changed. */
-  private handleWake(): void {
+  private handleSleep(): void {
     if (this.state.settings.mode === 'mirror' || !this.reconnectPolicy.hasStreamed) {
       this.end('sleep');
     } else {

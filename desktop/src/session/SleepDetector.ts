@@ -1,5 +1,7 @@
 import { uptime } from 'node:os';
 
+import type { Platform } from '../platforms/platform';
+
 const CHECK_INTERVAL_MS = 1_000;
 /** Longer than a busy process goes without running, and about when the tablet gives up. */
 export const MIN_SLEEP_SECONDS = 10;
@@ -30,4 +32,11 @@ export class SleepDetector {
   stop(): void {
     clearInterval(this.timer);
   }
+}
+
+/** macOS lists no display while its displays sleep. Never rejects. */
+export async function areDisplaysAsleep(platform: Platform): Promise<boolean> {
+  if (platform.os !== 'mac') return false;
+  const displays = await platform.listDisplays().catch(() => null);
+  return displays?.length === 0;
 }

@@ -156,7 +156,7 @@ export class StreamController {
   private handleFailure(end: SessionEnd, offer: Offer): void {
     if (this.isClosed || this.isRestartPending) return;
     clearInterval(this.pollTimer);
-    const isTransient = end.reason === 'capture-failed' || end.reason === 'display-removed';
+    const isTransient = ['capture-failed', 'display-removed', 'sleep'].includes(end.reason);
     const [failedCodec, nextCodec] = offer.codecs.filter(({ codec }) =>
       this.codecs.includes(codec),
     );
