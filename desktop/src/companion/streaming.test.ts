@@ -198,6 +198,19 @@ describe('settings', () => {
     expect(tablet.connection.listMessages('inputState')).toMatchObject([{ isEnabled: false }]);
   });
 
+  it('releases a held modifier when view only is turned on', async () => {
+    const { computer, platform, tablet } = await startStreamingPeers({ mode: 'mirror' });
+    tablet.connection.send({ type: 'key', key: 'control', isPressed: true });
+    await tablet.connection.flush();
+
+    await computer.updateTablet(tablet, { isViewOnly: true });
+
+    expect(platform.input.events).toEqual([
+      ['key', 'control', true],
+      ['key', 'control', false],
+    ]);
+  });
+
   it('turns input back on without restarting the stream', async () => {
     const { computer, platform, tablet } = await startStreamingPeers({ mode: 'mirror' });
     await computer.updateTablet(tablet, { isViewOnly: true });
