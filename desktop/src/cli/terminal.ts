@@ -23,7 +23,7 @@ export const processTerminal: Terminal = {
       setTimeout(() => process.exit(1), EXIT_TIMEOUT_MS).unref();
       listener();
     }
-    // `on`, not `once`: npm and tsx both forward a signal that the terminal has already delivered.
+    // `on`, not `once`: npm and cross-env both forward a signal that the terminal has already delivered.
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, handleSignal);
   },
 };
