@@ -4,8 +4,8 @@ import { STILL_FRAME_INTERVAL_MS } from '@outboard/protocol';
 const MIN_KEYFRAME_INTERVAL_MS = 500;
 /** Longer than a frame at 24 fps, so that refinement never delays the next frame of a video. */
 const REFINEMENT_DELAY_MS = 60;
-/** Refinement frames after a change, at most. */
-const MAX_REFINEMENT_FRAME_COUNT = 30;
+/** Enough to sharpen a whole new page of text at an iPad's size and the full bitrate. */
+const MAX_REFINEMENT_FRAME_COUNT = 75;
 
 export interface FrameRequest {
   /** The capture has a newer picture, which this frame should show. */

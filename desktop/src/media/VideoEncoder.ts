@@ -25,6 +25,8 @@ const LATE_KEYFRAME_WAIT_MS = 100;
 const ENCODE_TIMEOUT_MS = 5_000;
 /** At this quantizer, text has a luma PSNR of about 50 dB. */
 const SHARP_QUANTIZER = 14;
+/** A frame above this share of the bitrate is still adding detail, whatever its mean quantizer. */
+const SHARP_BITRATE_SHARE = 0.25;
 /** FFmpeg reports a quantizer multiplied by this. */
 const FF_QP2LAMBDA = 118;
 
@@ -44,12 +46,15 @@ export class VideoEncoder {
   private lastPts = -1n;
   private currentCall: Promise<unknown> | undefined;
 
-  private constructor(readonly candidate: EncoderCandidate) {}
+  private constructor(
+    readonly candidate: EncoderCandidate,
+    private readonly fps: number,
+  ) {}
 
   static async open(candidate: EncoderCandidate, settings: EncoderSettings): Promise<VideoEncoder> {
     // Errors arrive as return codes; FFmpeg's own log would only fill the terminal.
     Log.setLevel(AV_LOG_FATAL);
-    const encoder = new VideoEncoder(candidate);
+    const encoder = new VideoEncoder(candidate, settings.fps);
     try {
       await encoder.openContext(settings);
       return encoder;
@@ -147,9 +152,12 @@ export class VideoEncoder {
   }
 
   private takePacket(): EncodedFrame {
-    const { data, pts, isKeyframe } = this.packet;
+    const { data, size, pts, isKeyframe } = this.packet;
     const quality = this.packet.getSideData(AV_PKT_DATA_QUALITY_STATS)?.readUInt32LE(0);
-    this.isOutputSharp = quality !== undefined && quality <= SHARP_QUANTIZER * FF_QP2LAMBDA;
+    this.isOutputSharp =
+      quality !== undefined &&
+      quality <= SHARP_QUANTIZER * FF_QP2LAMBDA &&
+      size * 8 * this.fps <= this.bitrate * SHARP_BITRATE_SHARE;
     this.packet.unref();
     // A real-time encoder may drop frames, so the packet can answer several pending ones.
     const answeredCount = Math.max(

@@ -54,7 +54,7 @@ export function applyBitrate(
 ): void {
   context.rcMaxRate = BigInt(Math.round(bitrate));
   // An average equal to the maximum selects a constant bitrate, which Quick Sync and VA-API
-  // reach by padding. x264 never pads, and follows a change only in that mode.
+  // reach by padding. Software encoders do not pad.
   context.bitRate = context.rcMaxRate - (candidate.isHardware ? 1000n : 0n);
   context.rcBufferSize = Math.round((bitrate * RATE_BUFFER_MS) / 1000);
 }
