@@ -102,6 +102,16 @@ describe('backpressure', () => {
     expect(sender.isCongested()).toBe(false);
   });
 
+  it('tolerates a retransmission timeout of the control connection on RTP', () => {
+    const datagramChannel = { send() {}, setListener() {}, close() {} };
+    sender = new MediaSender({ transport: 'rtp', datagramChannel }, MAX_BITRATE);
+    sendFrame();
+
+    vi.advanceTimersByTime(330);
+
+    expect(sender.isCongested()).toBe(false);
+  });
+
   it('begins when reports stop', () => {
     sendFrame();
 

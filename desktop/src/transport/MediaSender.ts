@@ -8,8 +8,12 @@ import { type DatagramChannel, RtpSender } from './RtpSender';
 
 /** Frames are skipped while a report shows a frame overdue by more than this. */
 const MAX_REPORTED_OVERDUE_MS = 40;
-/** The same without a report. It allows for the report interval and one retransmitted report. */
-const MAX_UNREPORTED_OVERDUE_MS = 150;
+/**
+ * The same without a report. A lost report can hold up the control connection for about 300 ms,
+ * until TCP's retransmission timeout, while RTP flows on. On TCP, each frame sent meanwhile may
+ * join a queue that nothing drops from, so that limit allows only for a fast retransmission.
+ */
+const MAX_UNREPORTED_OVERDUE_MS = { rtp: 400, tcp: 150 };
 /** A frame that is overdue by more than this is waiting for repair, not in a queue. */
 const MAX_QUEUE_DELAY_MS = 100;
 /** Frames received but not decoded. Hardware decoders hold up to 3, and a stall releases 5. */
@@ -100,7 +104,8 @@ export class MediaSender implements FrameSink {
   }
 
   isCongested(): boolean {
-    return this.isCongestionReported || this.tracker.getOverdueMs() > MAX_UNREPORTED_OVERDUE_MS;
+    const maxOverdueMs = MAX_UNREPORTED_OVERDUE_MS[this.channel.transport];
+    return this.isCongestionReported || this.tracker.getOverdueMs() > maxOverdueMs;
   }
 
   setDrainListener(onDrain: () => void): void {
