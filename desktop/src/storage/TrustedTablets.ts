@@ -21,8 +21,10 @@ export class TrustedTablets extends StoredValue<TrustedTablet[]> {
     return this.update((tablets) => {
       const previousEntry = this.findByFingerprint(tablet.fingerprint);
       const entry = { ...DEFAULT_TABLET_SETTINGS, pairedAt: now, ...previousEntry };
+      // Only a new key passed a prompt, so a trusted one cannot remove an entry by claiming its id.
+      const replacedEntry = previousEntry ?? this.findById(tablet.id);
       return [
-        ...tablets.filter((other) => other !== previousEntry && other.id !== tablet.id),
+        ...tablets.filter((other) => other !== replacedEntry),
         { ...entry, ...tablet, lastConnectedAt: now },
       ];
     });

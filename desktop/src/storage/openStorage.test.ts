@@ -146,3 +146,13 @@ it('does not restore a tablet that another process forgot', async () => {
 
   expect((await openStorage(directory)).trustedTablets.value).toMatchObject([KITCHEN]);
 });
+
+it('keeps a tablet whose id another trusted tablet claims', async () => {
+  const { trustedTablets } = await openStorage(await createTemporaryDirectory());
+  await trustedTablets.recordConnection(STUDIO);
+  await trustedTablets.recordConnection(KITCHEN);
+
+  await trustedTablets.recordConnection({ ...KITCHEN, id: STUDIO.id });
+
+  expect(trustedTablets.findByFingerprint(STUDIO.fingerprint)).toMatchObject(STUDIO);
+});
