@@ -9,9 +9,9 @@ const PREFERRED_PORT = 8081;
 const START_TIMEOUT_MS = 180_000;
 
 export async function findPreviewPort(): Promise<number> {
-  const listen = (port: number): ReturnType<typeof listenTcp> =>
+  const listenOnPort = (port: number): ReturnType<typeof listenTcp> =>
     listenTcp('localhost', port, (stream) => stream.close());
-  const listener = await listen(PREFERRED_PORT).catch(() => listen(0));
+  const listener = await listenOnPort(PREFERRED_PORT).catch(() => listenOnPort(0));
   listener.close();
   return listener.port;
 }

@@ -144,13 +144,14 @@ describe('over real mDNS between two network namespaces', () => {
     );
     onTestFinished(() => terminateProcess(daemons));
 
-    const browse = () =>
+    const browseTablets = () =>
       promisify(execFile)(
         command,
         [...prefix, 'avahi-browse', '--resolve', '--terminate', '--parsable', '_outboard._tcp'],
         { env },
       );
-    const getResolvedFields = async () => /^=.*$/m.exec((await browse()).stdout)[0].split(';');
+    const getResolvedFields = async () =>
+      /^=.*$/m.exec((await browseTablets()).stdout)[0].split(';');
     await expect.poll(getResolvedFields, POLL_OPTIONS).toContain(namespaces.tablet.address);
     const [port, txt] = (await getResolvedFields()).slice(-2);
     expect([Number(port), txt.split('" "').map((entry) => entry.replaceAll('"', ''))]).toEqual([

@@ -27,7 +27,7 @@ const pollPressedButtons = () =>
 const pollLastKeyPress = () =>
   expect.poll(() => recorder.getKeyEvents().findLast(({ isPressed }) => isPressed), POLL_OPTIONS);
 
-function click(button) {
+function clickButton(button) {
   input.setButton(button, true);
   input.setButton(button, false);
 }
@@ -52,8 +52,8 @@ describe('pointer', () => {
     'clicks left and right with the button mapping %s',
     async (mapping) => {
       await server.runClient('xmodmap', '-e', `pointer = ${mapping}`);
-      click('left');
-      click('right');
+      clickButton('left');
+      clickButton('right');
       await pollPressedButtons().toEqual([1, 3]);
     },
   );
@@ -163,6 +163,6 @@ it('ignores input after the X server exits', async () => {
   expect(() => {
     input.typeText(MIXED_TEXT);
     input.movePointer({ x: 1, y: 1 });
-    click('left');
+    clickButton('left');
   }).not.toThrow();
 });

@@ -16,7 +16,7 @@ async function openDesktop(options = { isStill: true }) {
   return { platform, input: platform.input, onChange, readPixels };
 }
 
-function drag(input, from, to) {
+function dragPointer(input, from, to) {
   input.movePointer(from);
   input.setButton('left', true);
   input.movePointer(to);
@@ -34,8 +34,8 @@ async function isPictureChangedBy(act) {
 }
 
 test.each([
-  ['a click on a checklist row', (input) => drag(input, CHECKLIST_ROW, CHECKLIST_ROW)],
-  ['a drag of a title bar', (input) => drag(input, NOTES_TITLE_BAR, NOTES_BODY)],
+  ['a click on a checklist row', (input) => dragPointer(input, CHECKLIST_ROW, CHECKLIST_ROW)],
+  ['a drag of a title bar', (input) => dragPointer(input, NOTES_TITLE_BAR, NOTES_BODY)],
   ['typed text', (input) => input.typeText('hello')],
   [
     'scrolling over the note',

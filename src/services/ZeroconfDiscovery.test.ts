@@ -10,7 +10,7 @@ const INSTANCE_NAME = 'outboard-tablet';
 let discovery;
 let listener;
 
-function advertise(name) {
+function advertiseName(name) {
   discovery.advertise({ instanceName: INSTANCE_NAME, port: 27_461, txt: { name } });
 }
 
@@ -28,7 +28,7 @@ afterEach(() => discovery.stop());
 
 describe('advertising', () => {
   it('publishes the tablet service with its TXT values unchanged', async () => {
-    advertise('書斎 👩‍👩‍👧 مكتب');
+    advertiseName('書斎 👩‍👩‍👧 مكتب');
     await completeRegistrations();
     expect(native.zeroconf.publications).toEqual([
       { type: 'outboard', name: INSTANCE_NAME, port: 27_461, txt: { name: '書斎 👩‍👩‍👧 مكتب' } },
@@ -36,9 +36,9 @@ describe('advertising', () => {
   });
 
   it('replaces a published service under the same instance name', async () => {
-    advertise('Old');
+    advertiseName('Old');
     await completeRegistrations();
-    advertise('New');
+    advertiseName('New');
     await completeRegistrations();
     expect(native.zeroconf.publications).toMatchObject([
       { name: INSTANCE_NAME, txt: { name: 'New' } },
@@ -46,11 +46,11 @@ describe('advertising', () => {
   });
 
   it('publishes only the last of several calls made during a registration', async () => {
-    advertise('First');
+    advertiseName('First');
     await jest.advanceTimersByTimeAsync(1);
-    advertise('Second');
+    advertiseName('Second');
     discovery.stop();
-    advertise('Last');
+    advertiseName('Last');
     await completeRegistrations();
     expect(native.zeroconf.publications).toMatchObject([
       { name: INSTANCE_NAME, txt: { name: 'Last' } },
@@ -58,7 +58,7 @@ describe('advertising', () => {
   });
 
   it('withdraws a service whose registration was pending at stop', async () => {
-    advertise('Studio');
+    advertiseName('Studio');
     await jest.advanceTimersByTimeAsync(1);
     discovery.stop();
     await completeRegistrations();
@@ -67,7 +67,7 @@ describe('advertising', () => {
 
   it('withdraws a service that was renamed at registration', async () => {
     native.zeroconf.conflictingNames.add(INSTANCE_NAME);
-    advertise('Studio');
+    advertiseName('Studio');
     await completeRegistrations();
     discovery.stop();
     await completeRegistrations();
@@ -75,7 +75,7 @@ describe('advertising', () => {
   });
 
   it('withdraws a service that was renamed later', async () => {
-    advertise('Studio');
+    advertiseName('Studio');
     await completeRegistrations();
     native.zeroconf.renamePublication(`${INSTANCE_NAME} (2)`);
     discovery.stop();
@@ -84,17 +84,17 @@ describe('advertising', () => {
   });
 
   it('publishes again after the system dropped the service', async () => {
-    advertise('Old');
+    advertiseName('Old');
     await completeRegistrations();
     native.zeroconf.publications = [];
-    advertise('New');
+    advertiseName('New');
     await completeRegistrations();
     expect(native.zeroconf.publications).toMatchObject([{ txt: { name: 'New' } }]);
   });
 
   it('reports a failed registration once', async () => {
     native.zeroconf.registrationErrorCode = -65_555;
-    advertise('Studio');
+    advertiseName('Studio');
     await completeRegistrations();
     expect(listener.onError.mock.calls).toEqual([['failed']]);
   });
@@ -140,7 +140,7 @@ describe('browsing', () => {
   });
 
   it('ignores a computer that does not resolve', () => {
-    advertise('Studio');
+    advertiseName('Studio');
     native.zeroconf.emitScanEvent('Error', { code: 'TIMEOUT', serviceName: computer.name });
     expect(listener.onError).not.toHaveBeenCalled();
   });

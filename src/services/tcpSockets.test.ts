@@ -12,7 +12,7 @@ function recordStream(stream) {
   return record;
 }
 
-async function settle(promise) {
+async function settlePromise(promise) {
   promise.catch(() => undefined);
   await flushEvents();
   return promise;
@@ -20,7 +20,7 @@ async function settle(promise) {
 
 async function acceptConnection() {
   let tablet;
-  const listener = await settle(
+  const listener = await settlePromise(
     tcpSockets.listen(PORT, (stream) => (tablet = recordStream(stream))),
   );
   const sockets = native.network.createSockets(COMPUTER_ADDRESS);
@@ -37,13 +37,13 @@ afterEach(() => expect(native.tcp.crashes).toEqual([]));
 
 describe('listen', () => {
   it('reports the port that the system selected', async () => {
-    const listener = await settle(tcpSockets.listen(0, jest.fn()));
+    const listener = await settlePromise(tcpSockets.listen(0, jest.fn()));
     expect(listener.port).toBeGreaterThan(0);
   });
 
   it('rejects when the port is in use', async () => {
-    await settle(tcpSockets.listen(PORT, jest.fn()));
-    await expect(settle(tcpSockets.listen(PORT, jest.fn()))).rejects.toThrow(`port ${PORT}`);
+    await settlePromise(tcpSockets.listen(PORT, jest.fn()));
+    await expect(settlePromise(tcpSockets.listen(PORT, jest.fn()))).rejects.toThrow(`port ${PORT}`);
   });
 
   it('gives each connection its remote address and TCP_NODELAY', async () => {
@@ -64,19 +64,19 @@ describe('listen', () => {
 describe('connect', () => {
   it('resolves to a stream with TCP_NODELAY', async () => {
     await listenOnComputer();
-    const stream = await settle(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 2_000));
+    const stream = await settlePromise(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 2_000));
     expect(stream.remoteAddress).toBe(COMPUTER_ADDRESS);
     expect(native.tcp.noDelayIds.size).toBe(1);
   });
 
   it('rejects on a refusal', async () => {
-    const connection = settle(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 2_000));
+    const connection = settlePromise(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 2_000));
     await expect(connection).rejects.toThrow(`${COMPUTER_ADDRESS}:${PORT}`);
   });
 
   it('never lets the native timeout round down', async () => {
     await listenOnComputer();
-    await settle(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 1_500));
+    await settlePromise(tcpSockets.connect(COMPUTER_ADDRESS, PORT, 1_500));
     expect(native.tcp.connectTimeoutsMs).toEqual([2_000]);
   });
 

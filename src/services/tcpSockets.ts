@@ -27,14 +27,17 @@ function connect(address: string, port: number, timeoutMs: number): Promise<Byte
   return new Promise((resolve, reject) => {
     let hasFailed = false;
 
-    function fail(cause: unknown): void {
+    function rejectConnection(cause: unknown): void {
       hasFailed = true;
       clearTimeout(timer);
       reject(new Error(`Could not connect to ${address}:${port}`, { cause }));
     }
 
     // Android starts the native timeout only when one of the library's two threads is free.
-    const timer = setTimeout(() => fail(new Error(`Timeout after ${timeoutMs} ms`)), timeoutMs);
+    const timer = setTimeout(
+      () => rejectConnection(new Error(`Timeout after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
     // iOS rounds the native timeout down to whole seconds.
     const connectTimeout = Math.ceil(timeoutMs / 1_000) * 1_000;
     const socket = TcpSocket.createConnection({ host: address, port, connectTimeout }, () => {
@@ -43,9 +46,9 @@ function connect(address: string, port: number, timeoutMs: number): Promise<Byte
       if (hasFailed) socket.destroy();
       else resolve(new TcpStream(socket));
     });
-    socket.on('error', fail);
+    socket.on('error', rejectConnection);
     // Android can report EOF before it reports the connection.
-    socket.on('end', () => fail(new Error('EOF before the connection was reported')));
+    socket.on('end', () => rejectConnection(new Error('EOF before the connection was reported')));
   });
 }
 

@@ -43,10 +43,11 @@ const VERSION_1 = {
 
 function createStoredServices({ privateKey, ...documents }) {
   const services = createFakeServices();
-  const encode = (data) => JSON.stringify({ version: 1, data });
-  if (privateKey) services.secureStorage.items.set('outboard.privateKey', encode(privateKey));
+  const encodeDocument = (data) => JSON.stringify({ version: 1, data });
+  if (privateKey)
+    services.secureStorage.items.set('outboard.privateKey', encodeDocument(privateKey));
   for (const [name, data] of Object.entries(documents))
-    services.storage.items.set(`outboard.${name}`, encode(data));
+    services.storage.items.set(`outboard.${name}`, encodeDocument(data));
   return services;
 }
 

@@ -10,7 +10,7 @@ const RETINA_DISPLAY = createDisplay(
 );
 const OTHER_DISPLAY_POSITION = { x: 300, y: 300 };
 
-const press = (button = 'left') => ({ type: 'pointerButton', button, isPressed: true });
+const createPress = (button = 'left') => ({ type: 'pointerButton', button, isPressed: true });
 const pressKey = (key) => ({ type: 'key', key, isPressed: true });
 const moveTo = (x, y) => ({ type: 'pointerMove', x, y });
 const moveBy = (dx, dy) => ({ type: 'pointerMoveBy', dx, dy });
@@ -94,7 +94,7 @@ describe('a relative move', () => {
 
 describe('with the pointer on another display', () => {
   it.each([
-    ['a click', press(), ['button', 'left', true]],
+    ['a click', createPress(), ['button', 'left', true]],
     ['a scroll', { type: 'scroll', dx: 0, dy: 3 }, ['scroll', 0, 3]],
     ['a relative move', moveBy(1, 0), ['move', -1_439, 70]],
   ])('%s first returns it to its last position here', (_name, message, expectedEvent) => {
@@ -110,7 +110,7 @@ describe('with the pointer on another display', () => {
   it('a first click lands at the centre', () => {
     const { device, send } = createController();
 
-    send(press());
+    send(createPress());
 
     expect(device.events[0]).toEqual(['move', -960, 340]);
   });
@@ -138,7 +138,7 @@ it('passes keys and text on in order', () => {
 it('does not release a button that the tablet did not press', () => {
   const { device, send } = createController();
 
-  send({ ...press(), isPressed: false });
+  send({ ...createPress(), isPressed: false });
 
   expect(device.events).toEqual([]);
 });
@@ -161,7 +161,7 @@ describe('pressed buttons and keys', () => {
     ],
   ])('are released %s', (_name, interrupt) => {
     const { device, controller, send } = createController();
-    send(press('right'), pressKey('control'), pressKey('c'));
+    send(createPress('right'), pressKey('control'), pressKey('c'));
     device.events = [];
 
     interrupt(controller);
@@ -182,21 +182,21 @@ describe('pressed buttons and keys', () => {
     });
     controller.setDisplay(DISPLAY, DISPLAY.pixelSize);
 
-    controller.handleMessage(press());
+    controller.handleMessage(createPress());
     controller.handleMessage(pressKey('shift'));
     controller.setEnabled(false);
 
     expect(inputWatchdog.recordPress.mock.calls.flat()).toEqual([
-      press(),
+      createPress(),
       pressKey('shift'),
-      { ...press(), isPressed: false },
+      { ...createPress(), isPressed: false },
       { ...pressKey('shift'), isPressed: false },
     ]);
   });
 
   it('are all released even if the device refuses one', () => {
     const { device, controller, send } = createController();
-    send(press(), pressKey('shift'));
+    send(createPress(), pressKey('shift'));
     device.setButton = () => {
       throw new Error('Access denied');
     };

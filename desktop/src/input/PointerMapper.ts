@@ -2,7 +2,7 @@ import type { Point, Size } from '@outboard/protocol';
 
 import type { Display } from '../platforms/platform';
 
-function clamp(value: number, max: number): number {
+function clampCoordinate(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);
 }
 
@@ -70,6 +70,6 @@ export class PointerMapper {
 
   private setPixel({ x, y }: Point): void {
     const { width, height } = this.display.pixelSize;
-    this.pixel = { x: clamp(x, width - 1), y: clamp(y, height - 1) };
+    this.pixel = { x: clampCoordinate(x, width - 1), y: clampCoordinate(y, height - 1) };
   }
 }

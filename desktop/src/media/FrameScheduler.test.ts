@@ -3,7 +3,7 @@ import { FrameScheduler } from './FrameScheduler';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-const advance = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
+const advanceTime = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
 
 /** Encoding takes no time. `state` decides its results. */
 function createScheduler() {
@@ -33,7 +33,7 @@ async function createRunningScheduler() {
   const setup = createScheduler();
   setup.scheduler.notifyChange();
   setup.scheduler.requestKeyframe();
-  await advance(600);
+  await advanceTime(600);
   setup.frames.length = 0;
   return setup;
 }
@@ -41,7 +41,7 @@ async function createRunningScheduler() {
 async function notifyChanges(scheduler, intervalsMs) {
   for (const intervalMs of intervalsMs) {
     scheduler.notifyChange();
-    await advance(intervalMs);
+    await advanceTime(intervalMs);
   }
 }
 
@@ -54,7 +54,7 @@ test('nothing is encoded before the first keyframe request', async () => {
 test('the first keyframe waits for the first picture', async () => {
   const { scheduler, frames } = createScheduler();
   scheduler.requestKeyframe();
-  await advance(100);
+  await advanceTime(100);
   await notifyChanges(scheduler, [0]);
   expect(frames).toEqual([{ timeMs: 100, isChanged: true, isKeyframe: true }]);
 });
@@ -81,7 +81,7 @@ test('a change that leaves the picture the same is not encoded', async () => {
 
 test('a still screen is encoded every 500 ms', async () => {
   const { getTimes } = await createRunningScheduler();
-  await advance(1_500);
+  await advanceTime(1_500);
   expect(getTimes()).toEqual([1_000, 1_500, 2_000]);
 });
 
@@ -90,7 +90,7 @@ test('a change is followed by frames until the picture is sharp', async () => {
   state.isSharp = false;
   await notifyChanges(scheduler, [90]);
   state.isSharp = true;
-  await advance(300);
+  await advanceTime(300);
   expect(getTimes()).toEqual([600, 660, 680, 700]);
 });
 
@@ -99,7 +99,7 @@ test('refinement that never converges ends', async () => {
   state.isSharp = false;
   await notifyChanges(scheduler, [2_000]);
   frames.length = 0;
-  await advance(1_000);
+  await advanceTime(1_000);
   expect(frames).toHaveLength(2);
 });
 
@@ -108,7 +108,7 @@ test('a frame that the encoder holds is pushed out by another, even under conges
   state.hasPendingOutput = true;
   await notifyChanges(scheduler, [10]);
   Object.assign(state, { hasPendingOutput: false, isCongested: true });
-  await advance(100);
+  await advanceTime(100);
   expect(getTimes()).toEqual([600, 620]);
 });
 
@@ -118,7 +118,7 @@ test('changes during congestion become one frame when it ends', async () => {
   await notifyChanges(scheduler, [20, 20, 20]);
   state.isCongested = false;
   scheduler.scheduleFrame();
-  await advance(30);
+  await advanceTime(30);
   expect(frames).toEqual([{ timeMs: 660, isChanged: true, isKeyframe: false }]);
 });
 
@@ -133,7 +133,7 @@ test('a keyframe bypasses congestion', async () => {
   const { scheduler, state, frames } = await createRunningScheduler();
   state.isCongested = true;
   scheduler.requestKeyframe();
-  await advance(0);
+  await advanceTime(0);
   expect(frames).toEqual([{ timeMs: 600, isChanged: false, isKeyframe: true }]);
 });
 
@@ -141,7 +141,7 @@ test('keyframes are at least 500 ms apart', async () => {
   const { scheduler, frames } = await createRunningScheduler();
   for (let index = 0; index < 11; index++) {
     scheduler.requestKeyframe();
-    await advance(100);
+    await advanceTime(100);
   }
   const keyframes = frames.filter(({ isKeyframe }) => isKeyframe);
   expect(keyframes.map(({ timeMs }) => timeMs)).toEqual([600, 1_100, 1_600]);

@@ -184,7 +184,7 @@ describe('in Extend', () => {
 });
 
 describe('momentum', () => {
-  async function flick() {
+  async function performFlick() {
     const display = await startDisplay({ mode: 'extend' });
     display.touchScreen.press(...TWO_FINGERS);
     await dragBy(display.touchScreen, 0, -64);
@@ -193,7 +193,7 @@ describe('momentum', () => {
   }
 
   it('keeps scrolling after a flick', async () => {
-    const { getInput } = await flick();
+    const { getInput } = await performFlick();
     await advanceTime(2 * FRAME_MS);
     expect(await getInput()).toEqual([
       createScroll(0, 128),
@@ -203,7 +203,7 @@ describe('momentum', () => {
   });
 
   it('stops at the next touch, which does not click', async () => {
-    const { touchScreen, getInput } = await flick();
+    const { touchScreen, getInput } = await performFlick();
     touchScreen.tap(CENTER);
     await advanceTime(500);
     expect(await getInput()).toEqual([createScroll(0, 128)]);

@@ -217,7 +217,7 @@ describe('scrolling', () => {
 });
 
 describe('momentum', () => {
-  function flick() {
+  function performFlick() {
     const context = setUp(EXTEND);
     scrollAtSpeed(context.touchScreen, 2);
     context.touchScreen.lift();
@@ -226,34 +226,34 @@ describe('momentum', () => {
   }
 
   it('starts at the speed of the fingers', () => {
-    const { messages } = flick();
+    const { messages } = performFlick();
     vi.advanceTimersToNextTimer();
     // 2 points a millisecond for 16 ms, at two pixels a point, less the decay.
     expect(messages).toEqual([createScroll(0, expect.closeTo(62.5, 0))]);
   });
 
   it('slows down with every step', () => {
-    const { messages } = flick();
+    const { messages } = performFlick();
     vi.advanceTimersByTime(500);
     const distances = messages.map(({ dy }) => dy);
     expect(distances).toEqual([...new Set(distances)].sort((first, second) => second - first));
   });
 
   it('ends by itself', () => {
-    flick();
+    performFlick();
     vi.advanceTimersByTime(2_000);
     expect(vi.getTimerCount()).toBe(0);
   });
 
   it('ends when the picture is no longer controlled', () => {
-    const { controller, messages } = flick();
+    const { controller, messages } = performFlick();
     controller.setLayout({ ...EXTEND, picture: null });
     vi.advanceTimersByTime(500);
     expect(messages).toEqual([]);
   });
 
   it('lets the tap after the stopping tap click', () => {
-    const { touchScreen, messages } = flick();
+    const { touchScreen, messages } = performFlick();
     touchScreen.tap(CENTER);
     touchScreen.tap(CENTER);
     expect(messages).toEqual(LEFT_CLICK);

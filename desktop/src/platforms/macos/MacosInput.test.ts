@@ -37,7 +37,7 @@ function createInput(layout = {}) {
   return { input: new MacosInput(macos), events: postedEvents, heap };
 }
 
-function click(input, button = 'left') {
+function clickButton(input, button = 'left') {
   input.setButton(button, true);
   input.setButton(button, false);
 }
@@ -102,7 +102,7 @@ describe('pointer', () => {
   test('counts a triple click on presses and releases', () => {
     const { input, events } = createInput();
 
-    for (let count = 0; count < 3; count++) click(input);
+    for (let count = 0; count < 3; count++) clickButton(input);
 
     expect(events.map(({ clickState }) => clickState)).toEqual([1, 1, 2, 2, 3, 3]);
   });
@@ -110,13 +110,13 @@ describe('pointer', () => {
   test.each([
     ['the double-click interval', () => vi.advanceTimersByTime(501)],
     ['a move', (input) => input.movePointer({ x: 16, y: 20 })],
-    ['another button', (input) => click(input, 'right')],
+    ['another button', (input) => clickButton(input, 'right')],
   ])('starts a new click sequence after %s', (_case, interrupt) => {
     const { input, events } = createInput();
 
-    click(input);
+    clickButton(input);
     interrupt(input);
-    click(input);
+    clickButton(input);
 
     expect(events.at(-1).clickState).toBe(1);
   });
@@ -229,7 +229,7 @@ test('releases every object that it creates', () => {
   const { input, heap } = createInput();
 
   input.movePointer({ x: 1, y: 1 });
-  click(input);
+  clickButton(input);
   input.scrollBy(1, 1);
   input.setKey('a', true);
   input.typeText('a');

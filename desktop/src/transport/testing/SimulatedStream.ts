@@ -89,14 +89,14 @@ export class SimulatedStream {
   private createSender() {
     const datagramChannel = {
       send: (datagram: Uint8Array) =>
-        transmit(this.downlink, datagram.length + IP_UDP_HEADER_BYTES, () =>
+        transmitPacket(this.downlink, datagram.length + IP_UDP_HEADER_BYTES, () =>
           this.receiver.receiveDatagram(datagram, COMPUTER),
         ),
       setListener: (onNack: (datagram: Uint8Array) => void) => (this.onNack = onNack),
       close() {},
     };
     const sendFrame = (frame: Uint8Array) =>
-      transmit(this.downlink, frame.length, () => this.receiver.receiveFrame(frame));
+      transmitPacket(this.downlink, frame.length, () => this.receiver.receiveFrame(frame));
     return new MediaSender({ transport: this.transport, datagramChannel, sendFrame }, MAX_BITRATE);
   }
 
@@ -107,8 +107,8 @@ export class SimulatedStream {
       decoder: this.decoder,
       crypto: frameCrypto,
       sendMessage: (message) =>
-        transmit(this.controlLink, CONTROL_MESSAGE_BYTES, () => this.receiveMessage(message)),
-      sendDatagram: (nack) => transmit(this.nackLink, nack.length, () => this.onNack(nack)),
+        transmitPacket(this.controlLink, CONTROL_MESSAGE_BYTES, () => this.receiveMessage(message)),
+      sendDatagram: (nack) => transmitPacket(this.nackLink, nack.length, () => this.onNack(nack)),
       getClockOffsetMs: () => 0,
       getRoundTripMs: () => this.roundTripMs,
       listener: {
@@ -148,7 +148,7 @@ export class SimulatedStream {
   }
 }
 
-function transmit(link: LinkModel, byteCount: number, onArrival: () => void) {
+function transmitPacket(link: LinkModel, byteCount: number, onArrival: () => void) {
   const arrivalTimeMs = link.transmitPacket(byteCount, performance.now());
   if (arrivalTimeMs !== null) setTimeout(onArrival, Math.ceil(arrivalTimeMs - performance.now()));
 }

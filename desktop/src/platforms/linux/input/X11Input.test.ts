@@ -16,8 +16,8 @@ beforeEach(() => {
 
 afterEach(() => vi.useRealTimers());
 
-const tap = (keycode) => [`key ${keycode} down`, `key ${keycode} up`];
-const click = (button) => [`button ${button} down`, `button ${button} up`];
+const listKeyEvents = (keycode) => [`key ${keycode} down`, `key ${keycode} up`];
+const listButtonEvents = (button) => [`button ${button} down`, `button ${button} up`];
 
 describe('pointer', () => {
   it('moves to the nearest pixel', () => {
@@ -32,12 +32,12 @@ describe('pointer', () => {
     ['right', 1, 0, 7],
   ])('scrolls %s', (_, xSign, ySign, button) => {
     input.scrollBy(2 * xSign * SCROLL_STEP_PIXELS, 2 * ySign * SCROLL_STEP_PIXELS);
-    expect(backend.requests).toEqual([...click(button), ...click(button)]);
+    expect(backend.requests).toEqual([...listButtonEvents(button), ...listButtonEvents(button)]);
   });
 
   it('accumulates fractions of a scroll step', () => {
     for (let count = 0; count < 3; count++) input.scrollBy(0, SCROLL_STEP_PIXELS / 2);
-    expect(backend.requests).toEqual(click(5));
+    expect(backend.requests).toEqual(listButtonEvents(5));
   });
 });
 
@@ -45,7 +45,7 @@ describe('keys', () => {
   it('uses the keycode of the layout', () => {
     input.setKey('a', true);
     input.setKey('a', false);
-    expect(backend.requests).toEqual(tap(KEYCODES.a));
+    expect(backend.requests).toEqual(listKeyEvents(KEYCODES.a));
   });
 
   it('uses a spare keycode for a key that needs Shift on the layout', () => {
@@ -57,7 +57,7 @@ describe('keys', () => {
     input.setKey('a', true);
     backend.keysymsByKeycode.set(KEYCODES.a, [0x71, 0x51]);
     input.setKey('a', false);
-    expect(backend.requests).toEqual(tap(KEYCODES.a));
+    expect(backend.requests).toEqual(listKeyEvents(KEYCODES.a));
   });
 
   it('releases a key that another process pressed', () => {
@@ -76,27 +76,27 @@ describe('keys', () => {
 describe('text', () => {
   it('uses the layout, with Shift where needed', () => {
     input.typeText('a1');
-    const shiftedOne = ['key 50 down', ...tap(KEYCODES.digitOne), 'key 50 up'];
-    expect(backend.requests).toEqual([...tap(KEYCODES.a), ...shiftedOne]);
+    const shiftedOne = ['key 50 down', ...listKeyEvents(KEYCODES.digitOne), 'key 50 up'];
+    expect(backend.requests).toEqual([...listKeyEvents(KEYCODES.a), ...shiftedOne]);
   });
 
   it('maps each missing character once, before the first keystroke', () => {
     input.typeText('ü你ü');
-    const keystrokes = [...tap(201), ...tap(200), ...tap(201)];
+    const keystrokes = [...listKeyEvents(201), ...listKeyEvents(200), ...listKeyEvents(201)];
     expect(backend.requests).toEqual(['map 201 fc', 'map 200 1004f60', ...keystrokes]);
   });
 
   it('suspends Caps Lock', () => {
     backend.hasCapsLock = true;
     input.typeText('a');
-    expect(backend.requests).toEqual(['capsLock off', ...tap(KEYCODES.a), 'capsLock on']);
+    expect(backend.requests).toEqual(['capsLock off', ...listKeyEvents(KEYCODES.a), 'capsLock on']);
   });
 
   it('suspends a pressed modifier', () => {
     input.setKey('control', true);
     backend.takeRequests();
     input.typeText('a');
-    expect(backend.requests).toEqual(['key 37 up', ...tap(KEYCODES.a), 'key 37 down']);
+    expect(backend.requests).toEqual(['key 37 up', ...listKeyEvents(KEYCODES.a), 'key 37 down']);
   });
 
   it('remaps a spare keycode only after the reuse delay', () => {
@@ -105,7 +105,7 @@ describe('text', () => {
     vi.advanceTimersByTime(REUSE_DELAY_MS - 1);
     expect(backend.requests).toEqual([]);
     vi.advanceTimersByTime(1);
-    expect(backend.requests).toEqual(['map 201 fc', ...tap(201)]);
+    expect(backend.requests).toEqual(['map 201 fc', ...listKeyEvents(201)]);
   });
 
   it('restores the mapping once typing pauses', () => {
@@ -126,7 +126,7 @@ describe('text', () => {
   it('skips a missing character when the keyboard has no spare keycode', () => {
     for (const keycode of SPARE_KEYCODES) backend.keysymsByKeycode.delete(keycode);
     input.typeText('üa');
-    expect(backend.requests).toEqual(tap(KEYCODES.a));
+    expect(backend.requests).toEqual(listKeyEvents(KEYCODES.a));
   });
 });
 
@@ -140,7 +140,12 @@ describe('behind text that waits for a spare keycode', () => {
     input.setButton('left', true);
     input.setKey('a', true);
     vi.advanceTimersByTime(REUSE_DELAY_MS);
-    expect(backend.requests).toEqual(['map 201 fc', ...tap(201), 'button 1 down', 'key 38 down']);
+    expect(backend.requests).toEqual([
+      'map 201 fc',
+      ...listKeyEvents(201),
+      'button 1 down',
+      'key 38 down',
+    ]);
   });
 
   it('reports the position of the last queued move', () => {
