@@ -12,7 +12,7 @@ const BAR_HEIGHTS = [64, 92, 80, 124, 148, 136, 184, 210];
 export function SamplePicture({ style }: VideoSurfaceProps): ReactElement {
   return (
     <View style={style}>
-      <Svg width="100%" height="100%" viewBox="0 0 1180 820" preserveAspectRatio="xMidYMid slice">
+      <Svg width="100%" height="100%" viewBox="0 0 1180 820" preserveAspectRatio="xMinYMid slice">
         <Defs>
           <LinearGradient id="wallpaper" x1={0} y1={0} x2={1} y2={1}>
             <Stop offset={0} stopColor="#0c2a4d" />
