@@ -86,8 +86,6 @@ export const X264: EncoderCandidate = {
     crf: '10',
     // A lower quantizer gains nothing visible, and a still screen would keep using bits.
     qmin: '10',
-    // The preset omits this filter. It adds about 1 dB to video, and runs after a packet is out.
-    deblock: '0:0',
   },
   bitrateChange: 'seamless',
 };
