@@ -22,12 +22,12 @@ beforeEach(async () => {
 afterEach(() => vi.useRealTimers());
 
 describe('repair', () => {
-  it("sends a NACK to the stream's source at the end of a frame", async () => {
+  it("sends two copies of a NACK to the stream's source at the end of a frame", async () => {
     const { datagrams } = fixture.createFrame(THREE_PACKETS);
 
     await fixture.deliverDatagrams([datagrams[0], datagrams[2]]);
 
-    expect(fixture.nacks).toEqual([[2]]);
+    expect(fixture.nacks).toEqual([[2], [2]]);
     expect(fixture.sendDatagram).toHaveBeenCalledWith(expect.anything(), COMPUTER);
   });
 
@@ -44,7 +44,10 @@ describe('repair', () => {
 
     await fixture.deliverDatagrams([createTailProbe(datagrams[2])]);
 
-    expect(fixture.nacks).toEqual([[1, 2, 3]]);
+    expect(fixture.nacks).toEqual([
+      [1, 2, 3],
+      [1, 2, 3],
+    ]);
   });
 
   it('repeats a NACK when no further packet arrives', async () => {
@@ -52,7 +55,7 @@ describe('repair', () => {
 
     await vi.advanceTimersByTimeAsync(RECEIVER_REPORT_INTERVAL_MS);
 
-    expect(fixture.nacks).toEqual([[1], [1]]);
+    expect(fixture.nacks).toEqual([[1], [1], [1], [1]]);
   });
 
   it('decodes the waiting frames once the lost one is repaired, with no keyframe', async () => {
@@ -91,7 +94,7 @@ describe('repair', () => {
 
     await fixture.deliverFrames(fixture.createFrame());
 
-    expect(fixture.nacks).toEqual([[1]]);
+    expect(fixture.nacks).toEqual([[1], [1]]);
   });
 
   it('decodes only keyframes and direct successors, under any loss and reordering', async () => {

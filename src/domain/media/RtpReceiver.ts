@@ -5,6 +5,8 @@ import type { StreamReceiverOptions } from './streamReceiver';
 
 /** Added to the round trip before a NACK is repeated, for the companion's response time. */
 const NACK_RETRY_MARGIN_MS = 2;
+/** A NACK is a few bytes, and losing it costs a round trip. The companion answers only one copy. */
+const NACK_COPY_COUNT = 2;
 
 type RtpReceiverOptions = { answer: Pick<Answer, 'ssrc'> } & Pick<
   StreamReceiverOptions,
@@ -51,7 +53,9 @@ export class RtpReceiver {
     const sequenceNumbers = this.reassembler.takeMissingSequenceNumbers(nowMs, retryIntervalMs);
     if (this.source && sequenceNumbers.length > 0) {
       const nack = encodeNack({ ssrc: this.options.answer.ssrc, sequenceNumbers });
-      this.options.sendDatagram(nack, this.source);
+      for (let count = 0; count < NACK_COPY_COUNT; count++) {
+        this.options.sendDatagram(nack, this.source);
+      }
     }
   }
 }
